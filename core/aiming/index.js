@@ -1,0 +1,5 @@
+export { turnBetween, wrapDegrees } from './angles.js'
+export * from './figures.js'
+export * from './fix.js'
+export * from './format.js'
+export * from './reading.js'
