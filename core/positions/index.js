@@ -1,1 +1,3 @@
-export {}
+export { parseCoordinate } from './coordinate.js'
+export * from './doubts.js'
+export * from './position.js'

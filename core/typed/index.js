@@ -1,1 +1,5 @@
-export {}
+export * from './declination.js'
+export * from './foldName.js'
+export * from './height.js'
+export * from './recipients.js'
+export * from './unitNames.js'
