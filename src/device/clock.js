@@ -1,0 +1,10 @@
+export const clock = {
+  now: () => Date.now(),
+
+  after(ms, callback) {
+    const timer = setTimeout(callback, ms)
+    return () => clearTimeout(timer)
+  },
+
+  timeZone: () => new Intl.DateTimeFormat().resolvedOptions().timeZone
+}
