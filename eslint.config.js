@@ -1,9 +1,9 @@
 import js from '@eslint/js'
+import { defineConfig, globalIgnores } from 'eslint/config'
 import importRules from 'eslint-plugin-import'
 import react from 'eslint-plugin-react'
 import reactHooks from 'eslint-plugin-react-hooks'
 import reactNative from 'eslint-plugin-react-native'
-import { defineConfig, globalIgnores } from 'eslint/config'
 import globals from 'globals'
 
 const SPECS = '**/*.spec.{js,jsx}'
@@ -12,7 +12,9 @@ const SPECS = '**/*.spec.{js,jsx}'
 const mayImport = (target, ...allowed) => ({
   target,
   from: '.',
-  except: ['node_modules', 'core', 'assets', 'package.json', target, ...allowed].map((path) => `./${path}`)
+  except: [...new Set(['node_modules', 'core', 'assets', 'package.json', target, ...allowed])].map(
+    (path) => `./${path}`
+  )
 })
 
 const DEVICE_CONTEXT = 'src/device/DeviceContext.js'

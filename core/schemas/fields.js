@@ -44,9 +44,11 @@ export const between = (min, max, message) => z.number(message).min(min, message
 
 export const id = z.guid('Not a valid id').toLowerCase()
 
+/** Always in UTC with milliseconds, so that instants compare as text. */
 export const instant = z.iso
   .datetime({ offset: true, error: 'Not a valid time' })
   .refine((text) => text >= '1970' && text < '9999', 'Not a valid time')
+  .transform((text) => new Date(text).toISOString())
 
 export const name = line(LIMITS.nameLength, 'Enter a name').min(1, 'Enter a name')
 

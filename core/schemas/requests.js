@@ -65,12 +65,12 @@ export const importSchema = z.discriminatedUnion(
   'kind',
   SETUP_KINDS.map((kind) =>
     z.object({
-      id: field.id,
       kind: z.literal(kind),
       rows: z
         .array(saveSchemas[kind].extend({ id: field.id }))
         .min(1, 'Choose at least one row')
         .max(LIMITS.import.rows, `Use at most ${LIMITS.import.rows} rows`)
+        .refine((rows) => new Set(rows.map((row) => row.id)).size === rows.length, 'Two rows change the same record')
     })
   )
 )
