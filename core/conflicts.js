@@ -23,9 +23,9 @@ export function changedFields(kind, before, after) {
   return Object.keys(KEYS_BY_FIELD[kind]).filter((field) => KEYS_BY_FIELD[kind][field].some(differs))
 }
 
-/** `newer`, with only the fields that `edited` changed from `base` laid on top. */
-export function reapplyEdit(kind, { base, edited, newer }) {
-  const keys = changedFields(kind, base, edited).flatMap((field) => KEYS_BY_FIELD[kind][field])
+/** `newer`, with only the user's fields laid on top: those that `edited` changed from `base`, and any `touched`. */
+export function reapplyEdit(kind, { base, edited, newer, touched = [] }) {
+  const keys = [...changedFields(kind, base, edited), ...touched].flatMap((field) => KEYS_BY_FIELD[kind][field])
   return { ...newer, ...Object.fromEntries(keys.map((key) => [key, edited[key]])) }
 }
 
