@@ -1,0 +1,3 @@
+<resources>
+    <color name="page">#191C1E</color>
+</resources>
