@@ -1,7 +1,7 @@
 import { distanceBetween } from '../aiming/figures.js'
 import { foldName } from '../typed/foldName.js'
 
-const FAR_FROM_STATION_M = 500_000
+export const FAR_FROM_STATION_M = 500_000
 
 /** Two positions this close are taken for one site. */
 export const SAME_PLACE_M = 50

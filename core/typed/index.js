@@ -1,5 +1,6 @@
 export * from './declination.js'
 export * from './foldName.js'
 export * from './height.js'
+export * from './phoneCountry.js'
 export * from './recipients.js'
 export * from './unitNames.js'

@@ -1,0 +1,22 @@
+import { InputError, LIMITS } from '@mastline/core'
+
+export const unreadable = (message) => new InputError('unreadable_file', message)
+
+export const tooLarge = (message) => new InputError('too_large', message)
+
+export const cutOff = () => unreadable('That file is cut off or damaged. Save or download it again.')
+
+export const notAList = (what) => unreadable(`That ${what}. Choose a CSV, Excel (.xlsx), KML, KMZ or GPX file.`)
+
+export const tooManyRows = () =>
+  tooLarge(`That file has more than ${LIMITS.import.rows.toLocaleString('en')} rows. Keep only the rows you need.`)
+
+/** `{ value }` from a reader, or `{ error }` when it refuses its input. */
+export function attempt(read, ...input) {
+  try {
+    return { value: read(...input) }
+  } catch (error) {
+    if (error instanceof InputError) return { error }
+    throw error
+  }
+}
