@@ -16,7 +16,7 @@ const plainStyle = (colour) =>
   })
 
 const NEXT_STAGE = {
-  waiting: { styleLoaded: 'styled', mapLoaded: 'complete', failed: 'plain' },
+  waiting: { styleLoaded: 'styled', failed: 'plain' },
   styled: { mapLoaded: 'complete', failed: 'patchy' },
   complete: { failed: 'patchy' }
 }
@@ -49,6 +49,8 @@ export function useBasemap(basemap) {
       ...(stage === 'plain' ? { styleJSON: plainStyle(ground) } : { styleURL: url }),
       onDidFinishLoadingStyle: () => setStage(after('styleLoaded')),
       onDidFinishLoadingMap: () => setStage(after('mapLoaded')),
+      // iOS says that the map has loaded for its first style only.
+      onMapIdle: () => setStage(after('mapLoaded')),
       onMapLoadingError: () => setStage(after('failed'))
     }
   }
