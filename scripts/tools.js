@@ -20,6 +20,6 @@ export async function runTool(path, args) {
 
 /** Ends a script with what went wrong, in place of a stack trace. */
 export function exitWith(error) {
-  console.error([error.stdout, error.message].filter(Boolean).join('\n'))
+  console.error(error.stderr || error.stdout || error.message)
   process.exit(1)
 }
