@@ -7,7 +7,9 @@ export const HEIGHT_UNITS = ['m', 'ft']
 const SHORT_UNIT = { km: 'm', mi: 'ft' }
 
 /** Rounds before it wraps, so that 359.96° reads 0.0° and never 360.0°. */
-export const formatBearing = (degrees) => `${((Math.round(wrapDegrees(degrees) * 10) % 3600) / 10).toFixed(1)}°`
+export const bearingDigits = (degrees) => ((Math.round(wrapDegrees(degrees) * 10) % 3600) / 10).toFixed(1)
+
+export const formatBearing = (degrees) => `${bearingDigits(degrees)}°`
 
 export const formatUncertainty = (degrees) => `± ${Math.round(degrees)}°`
 

@@ -1,4 +1,6 @@
 export { turnBetween, wrapDegrees } from './angles.js'
+export * from './arrow.js'
+export * from './declination.js'
 export * from './figures.js'
 export * from './fix.js'
 export * from './format.js'

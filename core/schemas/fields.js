@@ -1,6 +1,6 @@
 import * as z from 'zod'
 
-import { InputError } from '../InputError.js'
+import { attempt } from '../InputError.js'
 import { LIMITS } from '../limits.js'
 
 // PostgreSQL cannot store NUL or half a surrogate pair, and XML cannot carry the other control codes.
@@ -30,15 +30,14 @@ export const orNull = (schema) => schema.nullable().default(null)
 export const lineOrNull = (maxLength) => orNull(line(maxLength)).overwrite((text) => text || null)
 
 /** Turns a reader that throws InputError into a zod transform. */
-export const readWith = (read) => (value, context) => {
-  try {
-    return read(value)
-  } catch (error) {
-    if (!(error instanceof InputError)) throw error
-    context.issues.push({ code: 'custom', message: error.message, input: value })
-    return z.NEVER
-  }
+export const readWith = (read) => (input, context) => {
+  const { value, error } = attempt(read, input)
+  if (error) context.issues.push({ code: 'custom', message: error.message, input })
+  return value
 }
+
+/** A form field: `read` turns what was typed into a value, which `schema` then checks. */
+export const typedAs = (read, schema = z.any()) => z.transform(readWith(read)).pipe(schema)
 
 export const between = (min, max, message) => z.number(message).min(min, message).max(max, message)
 

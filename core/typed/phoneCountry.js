@@ -1,5 +1,7 @@
 import { parsePhoneNumberFromString } from 'libphonenumber-js'
 
+export { getCountries as phoneCountries } from 'libphonenumber-js'
+
 /** The likeliest country of numbers with no country code: one of `knownNumbers`' countries, or North America. */
 export function guessPhoneCountry(localNumbers, knownNumbers) {
   const knownCountries = knownNumbers.map((number) => parsePhoneNumberFromString(number)?.country)

@@ -12,7 +12,11 @@ const PIECE = /((?:"[^"@]{0,200}"|\([^()@]{0,200}\)|[^,;\t])+)([,;\t]\s*)?/g
 const WORD = /<[^<>]*>|[^\s<>()[\]"“”]+/g
 const LACKS_AT_SIGN = /^\S+\.[a-z]{2,}$|[ ([]at[ )\]].*\.[a-z]{2,}$/
 
-const bareAddress = (word) => word.replace(/^[<'‘\s]*(?:mailto:|smtp:)?|\?\w+=.*|['’.:>\s]{1,4}$/gi, '')
+const bareAddress = (word) =>
+  word
+    .replace(/^<\s*|\?\w+=.*|[.:>\s]{1,4}$/g, '')
+    .replace(/^['‘](.*)['’]$/, '$1')
+    .replace(/^(?:mailto|smtp):/i, '')
 
 function tidyLabel(text) {
   const unwrapped = text
@@ -54,7 +58,9 @@ function readEntries(line) {
   for (const [, untrimmed, separator = ''] of line.matchAll(PIECE)) {
     const text = untrimmed.trim()
     const piece = { text, separator, ...readPiece(text) }
-    if (!piece.label && piece.addresses.length === 0) continue
+    // A cell of digits beside an address is a row number or a phone, not part of the name.
+    const isFiller = line.includes('@') ? !/[^\d\s()+.-]/.test(piece.label) : !piece.label
+    if (isFiller && piece.addresses.length === 0) continue
 
     const previous = entries[entries.length - 1]
     if (previous && leadsInto(previous, piece)) {
