@@ -1,3 +1,5 @@
+import { phoneCountries } from '@mastline/core'
+
 import { IMPORT_FIELDS } from './fields.js'
 import { readSheets } from './files/readSheets.js'
 import { doubtRows } from './plan/doubts.js'
@@ -7,6 +9,12 @@ import { readRow } from './rows/readRow.js'
 import { chooseTable } from './tables/chooseTable.js'
 
 const SAMPLE_LENGTH = 80
+
+// Named here, as Hermes has no Intl.DisplayNames.
+const regionNames = new Intl.DisplayNames('en', { type: 'region' })
+const COUNTRIES = phoneCountries()
+  .map((value) => ({ value, label: regionNames.of(value) }))
+  .sort((one, other) => one.label.localeCompare(other.label, 'en'))
 
 /** What importing `bytes` would do to the `stored` records of a kind. Throws an InputError for a file it cannot use. */
 export async function previewImport({ bytes, kind, options = {}, stored = [] }) {
@@ -26,6 +34,7 @@ export async function previewImport({ bytes, kind, options = {}, stored = [] }) 
     fields: IMPORT_FIELDS[kind],
     sheets: sheets.flatMap((sheet) => sheet.name ?? []),
     sheet: name,
+    countries: conventions.has('operatorPhone') ? COUNTRIES : undefined,
     questions: [...table.questions, ...questions],
     rows: planRows(kind, kind === 'sites' ? doubtRows(readings, stored, options) : readings, stored)
   }

@@ -10,13 +10,3 @@ export const notAList = (what) => unreadable(`That ${what}. Choose a CSV, Excel 
 
 export const tooManyRows = () =>
   tooLarge(`That file has more than ${LIMITS.import.rows.toLocaleString('en')} rows. Keep only the rows you need.`)
-
-/** `{ value }` from a reader, or `{ error }` when it refuses its input. */
-export function attempt(read, ...input) {
-  try {
-    return { value: read(...input) }
-  } catch (error) {
-    if (error instanceof InputError) return { error }
-    throw error
-  }
-}

@@ -26,7 +26,8 @@ const optionsSchema = z.object({
     .regex(/^[A-Z]{2}$/, 'Give the country as two letters, like US')
     .nullish(),
   near: z.object({ lat: fields.latitude, lon: fields.longitude }).nullish(),
-  fixLines: z.array(z.int()).optional()
+  fixLines: z.array(z.int()).optional(),
+  fixAll: z.boolean().optional()
 })
 
 const previewQuery = z

@@ -12,14 +12,16 @@ const ownFailures = (tx, code, userId) =>
     [code, userId]
   )
 
+// `lockedForMs` lets a phone whose clock is wrong still count down correctly.
+const locked = (lockedUntil, message) =>
+  new ApiError('join_locked', { message, beside: { lockedUntil, lockedForMs: lockedUntil - Date.now() } })
+
 export async function refuseIfLocked(tx, code, userId) {
   const pausedUntil = await limitFullUntil(tx, stationJoinLimit(code))
-  if (pausedUntil) {
-    const message = 'Too many wrong tries. Joining this station is paused for an hour, or until its passcode changes.'
-    throw new ApiError('join_locked', { message, beside: { lockedUntil: pausedUntil } })
-  }
+  if (pausedUntil)
+    throw locked(pausedUntil, 'Joining this station is paused for an hour, or until its passcode changes.')
   const own = await ownFailures(tx, code, userId)
-  if (own?.failures >= LIMITS.join.tries) throw new ApiError('join_locked', { beside: { lockedUntil: own.expires_at } })
+  if (own?.failures >= LIMITS.join.tries) throw locked(own.expires_at)
 }
 
 export async function recordFailure(tx, code, userId) {

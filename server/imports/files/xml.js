@@ -5,7 +5,8 @@ import { cutOff } from '../refusals.js'
 /** The root element. The parser closes open tags without a word, so the end is checked here. */
 export function parseXml(text) {
   let isDamaged = false
-  const errorHandler = (level, _message) => (isDamaged ||= level !== 'warning')
+  const noteDamage = () => (isDamaged = true)
+  const errorHandler = { warning() {}, error: noteDamage, fatalError: noteDamage }
   const root = new DOMParser({ errorHandler }).parseFromString(text.trim(), 'text/xml')?.documentElement
   if (isDamaged || !root || !text.includes(`</${root.tagName}`)) throw cutOff()
   return root

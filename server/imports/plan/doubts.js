@@ -12,7 +12,7 @@ const thinned = (positions) => [
   ...new Map(positions.map((position) => [`${position.lat.toFixed(1)} ${position.lon.toFixed(1)}`, position])).values()
 ]
 
-/** For each position, one of each other region of the file that has at least as many rows as its own. */
+/** For each position, one from each region of the file that outnumbers its own, or ties with it for the most rows. */
 function largerRegions(positions) {
   const regions = []
   for (const position of positions) {
@@ -20,11 +20,11 @@ function largerRegions(positions) {
     if (region) region.push(position)
     else regions.push([position])
   }
+  const mostRows = Math.max(...regions.map((region) => region.length))
   return new Map(
     regions.flatMap((region) => {
-      const larger = regions
-        .filter((other) => other !== region && other.length >= region.length)
-        .map(([first]) => first)
+      const leastRows = Math.min(region.length + 1, mostRows)
+      const larger = regions.filter((other) => other !== region && other.length >= leastRows).map(([first]) => first)
       return region.map((position) => [position, larger])
     })
   )
@@ -67,12 +67,14 @@ const withSuggestionTaken = ({ suggestion: { lat, lon }, ...reading }) => ({
   suggestion: null
 })
 
-/** Marks the rows that lie far from the station or from the rest, and repairs those in `fixLines`. */
-export function doubtRows(readings, stored, { near, fixLines }) {
+/** Marks the rows that lie far from the station or from the rest, and repairs those in `fixLines`, or all. */
+export function doubtRows(readings, stored, { near, fixLines, fixAll }) {
   const positions = readings.filter(hasPosition).map(({ values }) => values)
   const doubt = doubter(positions, stored, near)
   const toFix = new Set(fixLines)
   return readings
     .map((reading) => withDoubt(reading, doubt))
-    .map((reading) => (reading.suggestion && toFix.has(reading.line) ? withSuggestionTaken(reading) : reading))
+    .map((reading) =>
+      reading.suggestion && (fixAll || toFix.has(reading.line)) ? withSuggestionTaken(reading) : reading
+    )
 }

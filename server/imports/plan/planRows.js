@@ -5,7 +5,16 @@ import { findRepeats, groupBy, keyOf, matchRecords, metresApart } from './matchi
 import { findOverLimit } from './room.js'
 import { quoted } from '../rows/cells.js'
 
-const NEEDS_A_LOOK = ['nad27', 'old_datum', 'moved', 'repeated', 'view_centre', 'zero_position', 'cut_off']
+const NEEDS_A_LOOK = [
+  'nad27',
+  'old_datum',
+  'moved',
+  'repeated',
+  'view_centre',
+  'zero_position',
+  'cut_off',
+  'extra_cells'
+]
 // More than 50 m of latitude: a cheap test that spares most distances.
 const NEARBY_LAT_DEG = 0.001
 

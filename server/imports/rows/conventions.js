@@ -1,7 +1,6 @@
-import { guessPhoneCountry, parsePhone } from '@mastline/core'
+import { attempt, guessPhoneCountry, parsePhone } from '@mastline/core'
 
 import { POSITION_FIELDS } from '../fields.js'
-import { attempt } from '../refusals.js'
 import { heightUnitIn } from './cells.js'
 import { positionConventions, readRowPosition } from './position.js'
 
@@ -58,6 +57,7 @@ export function settleConventions(table, options, stored) {
     has: (field) => indexOf.has(field),
     cell: ({ cells }, field) => cells[indexOf.get(field)] ?? '',
     samples: (field) => table.columns[indexOf.get(field)].samples,
+    isPlainList: table.columns.length === 1 && table.headers.length === 0,
     decimalMark: findDecimalMark(table),
     ...positionConventions(table)
   }

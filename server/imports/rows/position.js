@@ -1,7 +1,6 @@
-import { InputError, parseCoordinate, readPosition } from '@mastline/core'
+import { attempt, InputError, parseCoordinate, readPosition } from '@mastline/core'
 
 import { AXES, partsOf, POSITION_FIELDS } from '../fields.js'
-import { attempt } from '../refusals.js'
 import { isPlaceholder, plainNumber, quoted } from './cells.js'
 import { oldDatumIn, withoutOldDatum } from './datum.js'
 import { axesIn, namesNegativeSide } from '../tables/axisHeaders.js'

@@ -1,7 +1,6 @@
-import { fieldProblems, LIMITS, recordSchemas } from '@mastline/core'
+import { attempt, fieldProblems, LIMITS, recordSchemas } from '@mastline/core'
 
 import { AXES, KEY_FIELD } from '../fields.js'
-import { attempt } from '../refusals.js'
 import { quoted } from './cells.js'
 import { oldDatumOf } from './datum.js'
 import { readRowPosition } from './position.js'

@@ -1,6 +1,5 @@
-import { InputError, parseHeight, parsePhone, parseRecipients } from '@mastline/core'
+import { attempt, InputError, parseHeight, parsePhone, parseRecipients, parseUnitNames } from '@mastline/core'
 
-import { attempt } from '../refusals.js'
 import { heightUnitIn, isPlaceholder, isTick, plainNumber, yesOrNo } from './cells.js'
 
 const asIs = (key) => (text) => ({ [key]: text })
@@ -43,7 +42,7 @@ function email(text) {
 
 /** For each plain field, a reader from its cell to the record's values. Each throws InputError. */
 export const VALUE_READERS = {
-  name: asIs('name'),
+  name: (text, _row, { isPlainList }) => ({ name: (isPlainList && parseUnitNames(text).names[0]) || text }),
   label: asIs('label'),
   email,
   antennaHeight: height('antennaHeightM'),

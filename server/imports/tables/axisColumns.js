@@ -1,5 +1,5 @@
 import { AXES } from '../fields.js'
-import { axisFields } from './axisHeaders.js'
+import { axisFields, isBarePart } from './axisHeaders.js'
 import { isAnyCoordinate, isCoordinate, isPosition, mostly } from './contents.js'
 
 const DIRECTIONS = { lat: /^(?:n|s|north|south)\.?$/i, lon: /^(?:e|w|east|west)\.?$/i }
@@ -13,15 +13,14 @@ const holdsAxis = (column, axis) => mostly(column, (text) => isCoordinate(text, 
 const fineness = ({ samples }) => Math.max(...samples.map((text) => text.replace(/^\D*\d{1,3}|\D/g, '').length))
 
 /** Claims for a coordinate that starts at `first` and may run on through unheaded minutes, seconds and direction. */
-function runFrom(first, axis, columns, isFree) {
+function runFrom(first, axis, columns) {
   const run = [first]
-  const next = () => [columns[first.index + run.length]].find((column) => column && isFree(column))
-  while (run.length < 3 && holdsWholeNumbers(run.at(-1)) && next()?.header === '' && holdsSixtieths(next())) {
-    run.push(next())
-  }
+  const partAt = (index) => columns[index] && isBarePart(columns[index].header) && columns[index]
+  const next = () => partAt(first.index + run.length)
+  while (run.length < 3 && holdsWholeNumbers(run.at(-1)) && next() && holdsSixtieths(next())) run.push(next())
   const parts = run.length > 1 ? ['Degrees', 'Minutes', 'Seconds'] : ['']
   const claims = run.map((column, index) => ({ column, field: axis + parts[index] }))
-  const direction = [next(), columns[first.index - 1]].find((column) => column && holdsDirections(column, axis))
+  const direction = [next(), partAt(first.index - 1)].find((column) => column && holdsDirections(column, axis))
   return direction ? [...claims, { column: direction, field: `${axis}Direction` }] : claims
 }
 
@@ -39,17 +38,19 @@ function claimsByHeader(columns) {
     }
     const isSplit = part ? named.includes(`${axis}Minutes`) : named[column.index + 1] === `${axis}Minutes`
     if (isSplit) return { column, field: `${axis}Degrees` }
-    return runFrom(column, axis, columns, ({ index }) => !named[index])
+    return runFrom(column, axis, columns)
   })
 }
 
 function splitClaims(numeric, columns) {
   for (const column of numeric) {
-    const lat = runFrom(column, 'lat', columns, () => true)
+    const lat = runFrom(column, 'lat', columns)
     const after = numeric.find(({ index }) => index === column.index + lat.length)
-    const lon = after ? runFrom(after, 'lon', columns, () => true) : []
+    const lon = after ? runFrom(after, 'lon', columns) : []
     const isUnsure = !lat.at(-1).field.endsWith('Direction')
-    if (lat.length > 1 && lon.length === lat.length) return [{ ...lat[0], isUnsure }, ...lat.slice(1), ...lon]
+    // Two whole numbers may be one with a decimal comma, cut in half.
+    const isSplit = lat.length > 2 || (lat.length === 2 && !holdsWholeNumbers(lat[1].column))
+    if (isSplit && lon.length === lat.length) return [{ ...lat[0], isUnsure }, ...lat.slice(1), ...lon]
   }
   return null
 }
@@ -61,6 +62,7 @@ function claimsByContent(columns, isKnown) {
   if (numeric.length < 2 || columns.some((column) => mostly(column, isPosition))) return []
 
   const [finest, second, third] = numeric.toSorted((one, other) => fineness(other) - fineness(one))
+  if (third && fineness(second) === 0) return []
   const pair = [finest, second].sort((one, other) => one.index - other.index)
   if (!holdsAxis(pair[0], 'lat') || !holdsAxis(pair[1], 'lon')) pair.reverse()
   const hasRival = third && (fineness(third) > 2 || fineness(second) <= 2)
@@ -70,5 +72,5 @@ function claimsByContent(columns, isKnown) {
 /** `{ column, field, isUnsure }` for the columns that hold latitudes and longitudes, by header or else by content. */
 export function axisClaims(columns, isKnown) {
   const claims = claimsByHeader(columns)
-  return claims.length > 0 ? claims : claimsByContent(columns, isKnown)
+  return claims.some(({ field }) => !field.endsWith('Direction')) ? claims : claimsByContent(columns, isKnown)
 }

@@ -13,6 +13,7 @@ const PART_WORDS = {
 const NEGATIVE_SIDE = { lat: /\b(?:s|south)\b/, lon: /\b(?:w|west)\b/ }
 const POSITIVE_SIDE = { lat: /\b(?:n|north)\b/, lon: /\b(?:e|east)\b/ }
 const EXPLAINS_SIGN = /neg|minus|[(=, ]-(?! )|- ?[=)]|- for/i
+const BARE_PART = /^(?:mm?|min(?:s|utes?)?|ss?|sec(?:s|onds?)?|dir(?:ection)?|hem\w*|n ?s|e ?w)?$/
 const WHOLE_FORMAT = /\bdd? mm?\b|\bdecimal deg/
 
 /** The axes that a header names, in its order. */
@@ -29,6 +30,9 @@ export function namesNegativeSide(header, axis) {
   return NEGATIVE_SIDE[axis].test(words) && !POSITIVE_SIDE[axis].test(words) && !EXPLAINS_SIGN.test(header)
 }
 
+/** True for an empty header, and for one like "Min" that only continues the column before it. */
+export const isBarePart = (header) => BARE_PART.test(headerWords(header))
+
 /** The position field that each header names, or null. A bare "Min" belongs to the axis on its left. */
 export function axisFields(headers) {
   let previous = null
@@ -36,7 +40,7 @@ export function axisFields(headers) {
 }
 
 function axisField(header, previous) {
-  const words = headerWords(header)
+  const words = headerWords(header.replace(/["″”]|''/, ' sec ').replace(/['′’]/, ' min '))
   const axes = axesIn(header)
   if (axes.length === 2) return 'position'
   if (/^(?:n ?s|e ?w)$/.test(words)) return words.startsWith('n') ? 'latDirection' : 'lonDirection'
@@ -48,5 +52,5 @@ function axisField(header, previous) {
 
   const part = parts.length === 1 && !WHOLE_FORMAT.test(words) ? parts[0] : ''
   if (axes.length === 1) return axis + part
-  return axis && part && part !== 'Degrees' && /^(?:m|s|dir|hem)\w*$/.test(words) ? axis + part : null
+  return axis && part && BARE_PART.test(words) ? axis + part : null
 }

@@ -22,8 +22,8 @@ function isRemark(row, index, rows, isWide) {
   if (filledCount(row) > 1 || isData(text)) return false
 
   const isSetApart = index === 0 ? rows[1]?.line > row.line + 1 : rows[index - 1].line < row.line - 1
-  const isSentence = text.split(' ', 5).length === 5
-  return REMARK.test(text) || (text.startsWith('*') && (isWide || isSetApart)) || (isWide && isSetApart && isSentence)
+  const isCaption = text.split(' ', 5).length === 5 || (index === 0 && rows[1]?.cells.some(isData))
+  return REMARK.test(text) || (text.startsWith('*') && (isWide || isSetApart)) || (isWide && isSetApart && isCaption)
 }
 
 /** Marks the rows of a comma- or semicolon-separated file whose cells cannot be trusted to lie under their headers. */
@@ -31,8 +31,11 @@ function checkWidths(rows, header, { delimiter, text }) {
   if (!delimiter || delimiter === '\t') return rows
   const width = header?.width ?? rows[0]?.width
   const isOnlyLastShort = rows.findIndex((row) => row.width < width) === rows.length - 1
+  // Some programs end every row but the header with a separator.
+  const usualWidth = rows.every((row) => row.width > width) ? width + 1 : width
   return rows.map((row) => {
     if (header && row.cells.length > width) return { ...row, fault: SHIFTED }
+    if (header && row.width > usualWidth) return { ...row, doubt: SHIFTED }
     return isOnlyLastShort && row.width < width && !text.endsWith('\n') ? { ...row, doubt: CUT_SHORT } : row
   })
 }

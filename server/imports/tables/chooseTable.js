@@ -42,8 +42,8 @@ function likeliestSheet(sheets, kind) {
 
 /** The table to import: its sheet, its record rows and its mapped columns. */
 export function chooseTable(sheets, kind, options) {
-  if (sheets.every(({ rows }) => rows.length === 0))
-    throw unreadable('That file is empty. Choose one that holds the list.')
+  const isEmpty = sheets.length === 0 || sheets.some(({ rows }) => rows.length === 0)
+  if (isEmpty) throw unreadable('That file is empty. Choose one that holds the list.')
   const offered = sheets.filter(({ name }) => !name || !options.sheet || name === options.sheet)
   if (offered.length === 0)
     throw unreadable(`That workbook has no sheet named ${quoted(options.sheet)}. Choose another.`)

@@ -1,6 +1,5 @@
-import { fields, parseCoordinate, parseHeight, parsePosition } from '@mastline/core'
+import { attempt, fields, parseCoordinate, parseHeight, parsePosition } from '@mastline/core'
 
-import { attempt } from '../refusals.js'
 import { heightUnitIn, plainNumber, yesOrNo } from '../rows/cells.js'
 import { withoutOldDatum } from '../rows/datum.js'
 

@@ -32,16 +32,29 @@ function stack(upper, lower, kind) {
   })
 }
 
+/** "Live 1, Van" names a vehicle, and so does any row above another like it. */
+function isRecord(row, below, kind) {
+  const subjects = subjectsOf(row.cells, kind)
+  if (!subjects[0] && /\d$/.test(row.cells[0])) return true
+  return (
+    knownCount(row.cells, kind) === 1 &&
+    filledCount(row) > 1 &&
+    subjects.join() === subjectsOf(below?.cells ?? [], kind).join()
+  )
+}
+
 function readingsAt(index, rows, kind) {
   const [above, row, below] = [rows[index - 1], rows[index], rows[index + 1]]
   const known = knownCount(row.cells, kind)
   const startsBlock = !above || above.line < row.line - 1 || filledCount(above) < filledCount(row)
-  const isTitle = filledCount(row) === 1 && below && filledCount(below) > 1
-  if (known === 0 || isTitle || (known === 1 && !startsBlock && !/^name/i.test(row.cells[0]))) return []
+  const isOneCell = filledCount(row) === 1 && !isElevation(row.cells.at(-1))
+  const isTitle = isOneCell && below && filledCount(below) > 1
+  if (known === 0 || isTitle || isRecord(row, below, kind)) return []
+  if (known === 1 && !startsBlock && !/^name/i.test(row.cells[0])) return []
 
   const isJoined = below?.line === row.line + 1
   const alone = { headers: row.cells, width: row.width, end: index + 1, score: known + (isJoined ? 0.25 : 0) }
-  if (!isJoined || filledCount(row) < 2 || below.cells.some(isData)) return [alone]
+  if (!isJoined || isOneCell || below.cells.some(isData)) return [alone]
 
   const nameIndex = subjectsOf(row.cells, kind).indexOf('name')
   const isUnitsRow = below.cells.every((cell) => UNIT_CELL.test(cell)) && !/\w/.test(below.cells[nameIndex] ?? '')

@@ -5,6 +5,10 @@ import { VOCABULARY } from './vocabulary.js'
 
 const LIKELY_NAME = /\b(?:name|site|city|town|call ?sign|description)\b/
 
+const isFilled = ({ column }) => column.samples.length > 0
+const isFree = (column, claims) => claims.every((claim) => claim.column !== column)
+const lacks = (field, claims) => claims.every((claim) => claim.field !== field)
+
 function claimsByMeaning(columns, kind) {
   const words = columns.map(({ header }) => subjectWords(header))
   return VOCABULARY[kind].flatMap(({ field, pattern, holds, isUnsure, tiesWithNext }, order) =>
@@ -16,8 +20,7 @@ function claimsByMeaning(columns, kind) {
 
 /** With no header for it, the name is a column of words. A description stands in when there is no better. */
 function claimName(columns, granted) {
-  const fieldOf = (column) => granted.find((claim) => claim.column === column)?.field
-  const free = columns.filter((column) => !fieldOf(column) && column.samples.length > 0)
+  const free = columns.filter((column) => isFree(column, granted) && column.samples.length > 0)
   const wordy = [...free, ...columns.filter((column) => /^desc/.test(subjectWords(column.header)))].filter((column) =>
     mostly(column, isWords)
   )
@@ -26,33 +29,38 @@ function claimName(columns, granted) {
   return column && { column, field: 'name', isUnsure: !isOnlyChoice || column.header !== '' }
 }
 
+function claimMastHeight(columns, granted) {
+  const column = columns.find((column) => !column.header && isFree(column, granted) && mostly(column, isHeight))
+  return column && { column, field: 'mastHeight', isUnsure: true }
+}
+
+/** One column for each field and one field for each column, the earliest claims first. A tie leaves it unsure. */
+function grant(claims) {
+  const hasOneUse = ({ column, field }) => claims.every((claim) => claim.column !== column || claim.field === field)
+  const granted = []
+
+  for (const claim of claims) {
+    if (!isFree(claim.column, granted) || !lacks(claim.field, granted)) continue
+    const rivals = claims.filter(
+      (other) =>
+        other.field === claim.field && other.column !== claim.column && isFilled(other) && isFree(other.column, granted)
+    )
+    if (!isFilled(claim) && rivals.some(hasOneUse)) continue
+    granted.push({ ...claim, isUnsure: claim.isUnsure || rivals.some(({ rank }) => rank === claim.rank) })
+  }
+  return granted
+}
+
 /** The best column for each field, as `{ column, field, isUnsure }`. */
 export function guessColumns(columns, kind) {
   const byMeaning = claimsByMeaning(columns, kind)
-  const isKnown = (column) =>
-    column.header !== '' && (isElevation(column.header) || byMeaning.some((claim) => claim.column === column))
-  const isFilled = ({ column }) => column.samples.length > 0
+  const isKnown = (column) => column.header !== '' && (isElevation(column.header) || !isFree(column, byMeaning))
   const byAxis = kind === 'sites' ? axisClaims(columns, isKnown) : []
-  const claims = [...byAxis, ...byMeaning.filter(({ field }) => field !== 'position' || !byAxis.some(isFilled))]
+  let granted = grant([...byAxis, ...byMeaning.filter(({ field }) => field !== 'position' || !byAxis.some(isFilled))])
 
-  let granted = []
-  const isFree = (column) => granted.every((claim) => claim.column !== column)
-  const lacks = (field) => granted.every((claim) => claim.field !== field)
-
-  for (const claim of claims) {
-    const rivals = claims.filter(
-      (other) => other.field === claim.field && other.column !== claim.column && isFilled(other) && isFree(other.column)
-    )
-    if (!isFree(claim.column) || !lacks(claim.field) || (!isFilled(claim) && rivals.length > 0)) continue
-    granted.push({ ...claim, isUnsure: claim.isUnsure || rivals.some(({ rank }) => rank === claim.rank) })
-  }
-
-  const name = kind !== 'recipients' && lacks('name') && claimName(columns, granted)
+  const name = kind !== 'recipients' && lacks('name', granted) && claimName(columns, granted)
   if (name) granted = [...granted.filter(({ column }) => column !== name.column), name]
 
-  const bareHeights = columns.find((column) => !column.header && isFree(column) && mostly(column, isHeight))
-  if (kind === 'units' && lacks('mastHeight') && bareHeights) {
-    granted.push({ column: bareHeights, field: 'mastHeight', isUnsure: true })
-  }
-  return granted
+  const mastHeight = kind === 'units' && lacks('mastHeight', granted) && claimMastHeight(columns, granted)
+  return mastHeight ? [...granted, mastHeight] : granted
 }

@@ -7,12 +7,12 @@ const ABOVE_SEA = /\b(?:ground|gnd|elev|elevation|ele|altitude|alt|a?msl|asl|sea
 /** A header as plain words: "antennaHeight_(AGL)" is "antenna height agl". */
 export const headerWords = (header) =>
   foldName(header.slice(0, LONGEST_HEADER).replace(/([a-z])([A-Z])/g, '$1 $2'))
-    .replace(/'s\b|\(s\)(?<=[a-z]\(s\))(?<!lat\(s\)|tude\(s\))/g, '')
+    .replace(/'s\b/g, '')
     .replace(/[^\p{L}\d]+/gu, ' ')
     .replace(/above (?:the )?(?:ground|grade)(?: level)?/, 'agl')
     .trim()
 
 /** The words that say what a column is, without those that say how it is measured. */
-export const subjectWords = (header) => headerWords(header).replace(UNIT_WORDS, '')
+export const subjectWords = (header) => headerWords(header.replace(/\(s\)/i, '')).replace(UNIT_WORDS, '')
 
 export const isElevation = (header) => ABOVE_SEA.test(headerWords(header))

@@ -77,6 +77,7 @@ export const VOCABULARY = {
     meaning('label', `labels?|(?:full |display |contact |recipient )?(?:${NAME})`),
     meaning('label', 'recipients?|contact|person|who|role|desk|department|dept|title|position|description'),
     meaning('label', '(?:first|last|given|family) name|surname', unsure),
+    meaning('label', UNHEADED, { holds: (text) => isWords(text) && !isYesOrNo(text) }),
     meaning('isDefault', '(?:is |by )?default(?: recipient)?')
   ]
 }
