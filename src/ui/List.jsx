@@ -1,0 +1,53 @@
+import { FlashList } from '@shopify/flash-list'
+import { View } from 'react-native'
+import { FAB } from 'react-native-paper'
+
+import { Scroll } from './Page.jsx'
+import { SectionHeading } from './Row.jsx'
+import { READING_COLUMN, step, useStyles, useTheme } from '../styles/index.js'
+
+const isHeading = (item) => typeof item === 'string'
+const keyOf = (item) => (isHeading(item) ? item : item.id)
+// FlashList would otherwise hold the old first row in place, and hide a new one above it.
+const TOP_FOLLOWS_DATA = { disabled: true }
+
+/** A long list. A string among `items` is a section heading. `action` is `{ icon, label, onPress }` for the floating button. */
+export function List({ items, renderItem, header, empty, action }) {
+  const styles = useStyles(makeStyles)
+  const { colors } = useTheme()
+
+  return (
+    <View style={styles.column}>
+      {items.length === 0 ? (
+        <Scroll>
+          {header}
+          {empty}
+        </Scroll>
+      ) : (
+        <FlashList
+          data={items}
+          keyExtractor={keyOf}
+          getItemType={(item) => typeof item}
+          renderItem={({ item }) => (isHeading(item) ? <SectionHeading title={item} /> : renderItem(item))}
+          ListHeaderComponent={header}
+          maintainVisibleContentPosition={TOP_FOLLOWS_DATA}
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={action ? styles.clearOfButton : undefined}
+        />
+      )}
+      {action && <FAB {...action} color={colors.onAccent} style={styles.floating} />}
+    </View>
+  )
+}
+
+const makeStyles = ({ colors }) => ({
+  column: { ...READING_COLUMN, flex: 1 },
+  clearOfButton: { paddingBottom: step(11) },
+  floating: {
+    position: 'absolute',
+    right: step(2),
+    bottom: step(2),
+    borderRadius: step(2),
+    backgroundColor: colors.accent
+  }
+})
