@@ -1,4 +1,5 @@
 import { useQuery, useQueryClient } from '@tanstack/react-query'
+import { useEffect, useState } from 'react'
 import { useDispatch, useSelector } from 'react-redux'
 
 import { useAccount, useAppStore } from '../contexts.js'
@@ -28,12 +29,15 @@ export function usePasskeyActions() {
   }
 }
 
-/** Whether to offer a passkey now, and a function that records the offer so that it is made only once. */
+/** True for the first component that asks after a user's first code sign-in on this phone, and never again. */
 export function usePasskeyOffer() {
   const dispatch = useDispatch()
   const { userId } = useAccount()
-  const isDue = useSelector(
-    ({ session, selection }) => session.signedInWith === 'code' && !selection[userId]?.wasOfferedPasskey
+  const [isDue] = useState(
+    useSelector(({ session, selection }) => session.signedInWith === 'code' && !selection[userId]?.wasOfferedPasskey)
   )
-  return [isDue, () => dispatch(selectionSlice.actions.passkeyOffered(userId))]
+  useEffect(() => {
+    if (isDue) dispatch(selectionSlice.actions.passkeyOffered(userId))
+  }, [isDue, dispatch, userId])
+  return isDue
 }

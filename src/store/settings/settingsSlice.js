@@ -2,6 +2,6 @@ import { createSlice } from '@reduxjs/toolkit'
 
 export const settingsSlice = createSlice({
   name: 'settings',
-  initialState: { distanceUnit: 'km', heightUnit: 'm', theme: 'system', phoneCountry: null },
+  initialState: { distanceUnit: 'km', heightUnit: 'm', theme: 'system' },
   reducers: { changed: (settings, { payload }) => ({ ...settings, ...payload }) }
 })

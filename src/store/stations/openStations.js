@@ -5,6 +5,7 @@ import { createStationSync } from './stationSync.js'
 /** One user's stations on this phone. `onChange` is called with 'stations', 'setup' or 'shots'. */
 export async function openStations({ storage, api, userId, onChange }) {
   const held = new Map()
+  const triedIds = new Set()
 
   async function drop(stationId) {
     const dropped = held.get(stationId)
@@ -32,7 +33,16 @@ export async function openStations({ storage, api, userId, onChange }) {
 
     list: () => [...held.values()].map(({ sync }) => sync.profile()).filter(Boolean),
 
-    create: async (newStation) => adopt(await api.post('/stations', newStation)),
+    async create(newStation) {
+      const { id, name, passcode } = newStation
+      const isRetry = triedIds.has(id)
+      triedIds.add(id)
+      const station = await adopt(await api.post('/stations', newStation))
+      // The first try may have arrived, and the user may have retyped these since.
+      if (isRetry)
+        await Promise.all([held.get(id).sync.changeStation({ name }), held.get(id).sync.changePasscode(passcode)])
+      return station
+    },
 
     join: async (invitation) => adopt(await api.post('/stations/join', invitation)),
 
