@@ -57,10 +57,10 @@ function positionLines(message) {
   ]
 }
 
-// The site operator may see only this, on a lock screen.
+// The site operator may see only this, on a lock screen that cuts it short, so the figure comes first.
 function subjectLine(message, reading, { site, unit, senderName }) {
-  const figure = reading.reciprocal ? `reciprocal ${formatBearing(reading.reciprocal.trueDeg)} true` : 'no bearing'
-  const subject = `${unit?.name ?? senderName} to ${site.name}: ${figure}`
+  const figure = reading.reciprocal ? `Reciprocal ${formatBearing(reading.reciprocal.trueDeg)} true` : 'No bearing'
+  const subject = `${figure}: ${site.name} to ${unit?.name ?? senderName}`
   if (isTyped(message)) return `${subject} (typed position)`
   return isStale(message.fixAgeMs) ? `${subject} (stale position)` : subject
 }

@@ -5,14 +5,18 @@ const pathTo = (relative) => fileURLToPath(new URL(relative, import.meta.url))
 // Libraries ship their browser builds under `.web` names. The app has none of its own.
 const EXTENSIONS = ['.web.js', '.web.ts', '.web.tsx', '.mjs', '.js', '.jsx', '.ts', '.tsx', '.json']
 
+const isHarmless = ({ code, message }) =>
+  ['MODULE_LEVEL_DIRECTIVE', 'EVAL'].includes(code) || /expo-font|expo-modules-core/.test(message)
+
 const FOR_LIBRARIES = {
   // The icon package pulls in expo-modules-core's TypeScript, which imports types as if they were values.
   shimMissingExports: true,
-  onLog: (level, log, report) => (level === 'warn' && isHarmless(log)) || report(level, log)
+  onLog(level, log, report) {
+    if (level === 'warn' && isHarmless(log)) return
+    if (log.code === 'SHIMMED_EXPORT') throw new Error(log.message)
+    report(level, log)
+  }
 }
-
-const isHarmless = ({ code, message }) =>
-  ['MODULE_LEVEL_DIRECTIVE', 'EVAL'].includes(code) || message.includes('expo-font/build/serverContext')
 
 /** The browser preview, with `/api` passed on to the server at `apiUrl`. */
 export function previewConfig({ isProduction, apiUrl, port, outDir, plugins }) {

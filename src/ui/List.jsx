@@ -22,6 +22,7 @@ export function List({ items, renderItem, header, empty, action }) {
         <Scroll>
           {header}
           {empty}
+          {action && <View style={styles.clearOfButton} />}
         </Scroll>
       ) : (
         <FlashList

@@ -30,14 +30,15 @@ export function Notice({ tone = 'info', icon, text, action }) {
 const makeStyles = ({ colors }) => ({
   strip: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
     alignItems: 'center',
-    gap: step(1),
+    columnGap: step(1),
     paddingHorizontal: step(1.5),
     borderRadius: step(1)
   },
   info: { backgroundColor: colors.primaryContainer },
   warning: { backgroundColor: colors.warningContainer },
   error: { backgroundColor: colors.errorContainer },
-  text: { flex: 1, paddingVertical: step(0.75) },
-  action: { maxWidth: '40%', marginRight: -step(1.5) }
+  text: { flexGrow: 1, flexBasis: step(18), paddingVertical: step(0.75) },
+  action: { marginLeft: 'auto', marginRight: -step(1.5) }
 })

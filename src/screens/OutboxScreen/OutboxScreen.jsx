@@ -28,7 +28,7 @@ export function OutboxScreen() {
       <List
         items={entries}
         header={header}
-        empty={<EmptyState icon="tray" title={t('outbox.empty')} text={t('outbox.emptyText')} />}
+        empty={<EmptyState icon="email-check-outline" title={t('outbox.empty')} text={t('outbox.emptyText')} />}
         renderItem={(entry) => <OutboxRow entry={entry} />}
       />
     </Page>

@@ -10,7 +10,7 @@ import { step, useStyles } from '../../styles/index.js'
 import { IconButton } from '../Button.jsx'
 import { ChecklistDialog } from '../ChoiceDialog.jsx'
 import { Wrap } from '../Layout.jsx'
-import { Text } from '../Text.jsx'
+import { Caption, Text } from '../Text.jsx'
 
 /** The field's value: the recipients taken so far, each `{ email, label }`, and the text still in the box. */
 export const emailListEntry = (emails) => ({ taken: emails.map((email) => ({ email, label: '' })), text: '' })
@@ -54,11 +54,24 @@ export function EmailListField({ control, name, label, hint, known = [] }) {
 
   const readCount = waiting.taken.length - taken.length
   return (
-    <View style={styles.field}>
+    <View role="group" aria-label={label} style={styles.field}>
+      <Caption>{label}</Caption>
+      {taken.length > 0 && (
+        <Wrap>
+          {emails.map((email) => (
+            <View key={email} style={styles.chip}>
+              <Text variant="bodyMedium" style={styles.address}>
+                {email}
+              </Text>
+              <IconButton icon="close" label={t('inputs.removeRecipient', { email })} onPress={() => toggle(email)} />
+            </View>
+          ))}
+        </Wrap>
+      )}
       <TextBox
         {...VERBATIM}
         ref={field.ref}
-        label={label}
+        label={t('inputs.addAddresses')}
         inputMode="email"
         multiline
         value={text}
@@ -77,18 +90,6 @@ export function EmailListField({ control, name, label, hint, known = [] }) {
           )
         }
       />
-      {taken.length > 0 && (
-        <Wrap>
-          {emails.map((email) => (
-            <View key={email} style={styles.chip}>
-              <Text variant="bodyMedium" style={styles.address}>
-                {email}
-              </Text>
-              <IconButton icon="close" label={t('inputs.removeRecipient', { email })} onPress={() => toggle(email)} />
-            </View>
-          ))}
-        </Wrap>
-      )}
       {isPicking && (
         <ChecklistDialog
           title={t('inputs.stationList')}

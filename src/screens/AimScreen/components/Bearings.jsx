@@ -25,13 +25,17 @@ function End({ end, direction, uncertaintyDeg }) {
           {t(`aim.ends.${end}.who`)}
         </Text>
         <Caption>{t(`aim.ends.${end}.what`)}</Caption>
+        {uncertaintyDeg && (
+          <Text variant="labelLarge" color="warning">
+            {formatUncertainty(uncertaintyDeg)}
+          </Text>
+        )}
       </View>
-      <Text variant="figureLarge" maxFontSizeMultiplier={2}>
-        {formatBearing(direction.trueDeg)}
-      </Text>
-      <View style={[styles.line, styles.underFigure]}>
-        <Caption>{t('aim.true')}</Caption>
-        {uncertaintyDeg && <Text variant="labelLarge">{formatUncertainty(uncertaintyDeg)}</Text>}
+      <View style={styles.line}>
+        <Text variant="figureLarge" maxFontSizeMultiplier={2}>
+          {formatBearing(direction.trueDeg)}
+        </Text>
+        <Caption style={styles.underDegreeSign}>{t('aim.true')}</Caption>
       </View>
       <Marked variant="figureMedium" degrees={direction.magneticDeg} north={t('aim.magnetic')} />
     </View>
@@ -42,7 +46,7 @@ function Marked({ variant, degrees, north }) {
   const styles = useStyles(makeStyles)
   if (degrees === null) return null
   return (
-    <View style={styles.line}>
+    <View style={[styles.line, styles.marked]}>
       <Text variant={variant}>{formatBearing(degrees)}</Text>
       <Caption>{north}</Caption>
     </View>
@@ -88,6 +92,7 @@ const makeStyles = ({ colors }) => ({
   },
   end: { flexGrow: 1, minWidth: '50%', maxWidth: '100%' },
   line: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: step(0.75) },
-  underFigure: { marginTop: -step(0.5) },
-  exact: { width: '100%' }
+  marked: { columnGap: 2 },
+  underDegreeSign: { marginLeft: -step(3) },
+  exact: { width: '100%', columnGap: step(1.5) }
 })

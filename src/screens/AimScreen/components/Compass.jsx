@@ -26,7 +26,8 @@ export function Compass({ bearingTrueDeg, truck, isLive }) {
   }
 
   const { rotationDeg, side } = arrowToward(bearingTrueDeg, heading.headingDeg)
-  const color = side ? 'primary' : 'success'
+  const isOnTarget = !side && !heading.isPoor
+  const arrowColor = isOnTarget ? colors.success : heading.isPoor ? colors.outline : colors.primary
   return (
     <View testID="compass" style={styles.compass}>
       <View aria-hidden style={styles.dial}>
@@ -34,19 +35,20 @@ export function Compass({ bearingTrueDeg, truck, isLive }) {
           <Ring points={t('compass.points')} />
         </View>
         <View style={StyleSheet.absoluteFill}>
-          <Lubber color={side ? colors.onSurface : colors.success} />
+          <Lubber color={isOnTarget ? colors.success : colors.onSurface} />
         </View>
         <View testID="arrow" style={turned(rotationDeg)}>
-          <Arrow color={colors[heading.isPoor ? 'outline' : color]} />
+          <Arrow color={arrowColor} />
         </View>
       </View>
-      <Text variant="titleLarge" color={side ? 'onSurface' : color} style={styles.words}>
-        {side ? t(`compass.turn.${side}`, { degrees: Math.round(Math.abs(rotationDeg)) }) : t('compass.onTarget')}
-      </Text>
-      {heading.isPoor && (
-        <Caption role="alert" color="warning" style={styles.words}>
+      {heading.isPoor ? (
+        <Text role="alert" variant="titleMedium" color="warning" style={styles.words}>
           {t('compass.poor')}
-        </Caption>
+        </Text>
+      ) : (
+        <Text variant="titleLarge" color={isOnTarget ? 'success' : 'onSurface'} style={styles.words}>
+          {side ? t(`compass.turn.${side}`, { degrees: Math.round(Math.abs(rotationDeg)) }) : t('compass.onTarget')}
+        </Text>
       )}
     </View>
   )

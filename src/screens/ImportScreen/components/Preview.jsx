@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next'
 
 import { PreviewHeader } from './PreviewHeader.jsx'
 import { PreviewRow } from './PreviewRow.jsx'
-import { useImportPreview, usePositionActions, useStationSync } from '../../../store/index.js'
+import { useImportPreview, usePositionActions, useSettings, useStationSync } from '../../../store/index.js'
 import { Button, EmptyState, List, Notice, Page, Scroll, usePrompts } from '../../../ui/index.js'
 import { AwaitingServer } from '../../components/AwaitingServer.jsx'
 import { errorText } from '../../components/errorText.js'
@@ -34,6 +34,7 @@ export function Preview({ kind, source, onStartOver, onSaved }) {
   const { toast } = usePrompts()
   const { saveMany } = useStationSync()
 
+  const { heightUnit } = useSettings()
   const { currentPosition } = usePositionActions()
 
   const [options, setOptions] = useState(() => {
@@ -100,6 +101,7 @@ export function Preview({ kind, source, onStartOver, onSaved }) {
           <PreviewRow
             kind={kind}
             row={row}
+            heightUnit={options.heightUnit ?? heightUnit}
             isTicked={isTicked(row)}
             onToggle={() => setTicks({ ...ticks, [row.line]: !isTicked(row) })}
             onFix={() => changeOptions({ fixLines: [...(options.fixLines ?? []), row.line] })}

@@ -3,7 +3,6 @@ import { StyleSheet } from 'react-native'
 
 import { formatHeight, formatPhone, formatPosition, spellPosition } from '@mastline/core'
 
-import { useSettings } from '../../../store/index.js'
 import { step } from '../../../styles/index.js'
 import { Button, Caption, ChoiceRow, dotted, Row, Warning } from '../../../ui/index.js'
 
@@ -18,9 +17,9 @@ const UNTICKABLE = {
   refuse: { icon: 'close-circle-outline', iconColor: 'error' }
 }
 
-export function PreviewRow({ kind, row, isTicked, onToggle, onFix }) {
+export function PreviewRow({ kind, row, heightUnit, isTicked, onToggle, onFix }) {
   const { t } = useTranslation()
-  const { heightUnit } = useSettings()
+
   const { line, action, label, record, changes, problems, suggestion } = row
 
   function valueText(field, value) {

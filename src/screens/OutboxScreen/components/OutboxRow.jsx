@@ -1,6 +1,8 @@
 import { useTranslation } from 'react-i18next'
+import { StyleSheet } from 'react-native'
 
 import { useOutboxActions } from '../../../store/index.js'
+import { step } from '../../../styles/index.js'
 import { Button, Caption, dotted, Row, usePrompts, Warning, Wrap } from '../../../ui/index.js'
 import { formatMoment } from '../../components/times.js'
 import { useAction } from '../../components/useAction.js'
@@ -39,11 +41,19 @@ export function OutboxRow({ entry }) {
       {rejected.length > 0 && <Warning text={t('outbox.rejected', { emails: rejected.join(', ') })} />}
       {lastError && <Warning text={lastError} color={status === 'failed' ? 'error' : 'warning'} />}
       {status !== 'sent' && (
-        <Wrap>
+        <Wrap style={styles.actions}>
           {status === 'failed' && <Button kind="tonal" label={t('outbox.retry')} onPress={retry} />}
-          <Button kind="danger" label={t('common.discard')} disabled={status === 'sending'} onPress={discard} />
+          <Button
+            kind="outlined"
+            color="error"
+            label={t('common.discard')}
+            disabled={status === 'sending'}
+            onPress={discard}
+          />
         </Wrap>
       )}
     </Row>
   )
 }
+
+const styles = StyleSheet.create({ actions: { paddingVertical: step(0.5) } })
