@@ -36,14 +36,18 @@ export async function openPhone(
 
   const map = visible(page.getByTestId('map'))
 
-  /** What a layer shows once the map is at rest: each feature's properties, with its `x` and `y` on the map. */
+  /** What a layer shows once the map is at rest: each feature's paint and properties, with its `x` and `y` on the map. */
   async function drawnOnMap(layer) {
     await page.waitForFunction((element) => element.map?.loaded(), await map.elementHandle())
     return map.evaluate(
       ({ map: drawn }, id) =>
         drawn
           .queryRenderedFeatures({ layers: [id] })
-          .map(({ properties, geometry }) => ({ ...properties, ...drawn.project(geometry.coordinates) })),
+          .map(({ properties, geometry }) => ({
+            ...drawn.getLayer(id).serialize().paint,
+            ...properties,
+            ...(geometry.type === 'Point' && drawn.project(geometry.coordinates))
+          })),
       layer
     )
   }

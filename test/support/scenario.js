@@ -6,6 +6,8 @@ export const PASSCODE = 'skyline77'
 export const NORTH_RIDGE = { name: 'North Ridge', lat: 40, lon: -75 }
 export const TRUCK_FIX = { lat: 40, lon: -75.5, accuracyM: 5 }
 
+export const times = (count, make) => Array.from({ length: count }, (_, index) => make(index))
+
 export const newEmail = (role = 'crew') => `${role}-${randomUUID().slice(0, 8)}@example.com`
 
 export const shotAt = (site, fields) => ({
@@ -38,6 +40,12 @@ function inStation(account, station) {
     send: (method, subpath, payload) => account.send(method, path + subpath, payload),
     save: (kind, record) => account.put(`${path}/${kind}/${record.id ?? randomUUID()}`, record),
     remove: (kind, { id }) => account.delete(`${path}/${kind}/${id}`),
+    /** The feed's pages, from a cursor to its end. */
+    async changes(cursor = '') {
+      const page = await account.get(`${path}/changes?since=${cursor}`)
+      return page.more ? [page, ...(await this.changes(page.cursor))] : [page]
+    },
+
     async list(kind) {
       const records = []
       for (let after = ''; after !== null;) {
@@ -56,6 +64,7 @@ export function scenarioOn(url, mail) {
   return {
     url,
     mail,
+    mailsTo: (email) => mail.mails.filter(({ to }) => to.includes(email)),
     nobody: apiCaller(url),
     signIn,
     async newStation({ account, ...fields } = {}) {
@@ -68,6 +77,11 @@ export function scenarioOn(url, mail) {
       })
       return inStation(account, station)
     },
+    async stationWithSite(fields) {
+      const admin = await this.newStation()
+      return { admin, site: await admin.save('sites', { ...NORTH_RIDGE, ...fields }) }
+    },
+
     async newCrew(admin, account) {
       account ??= await signIn()
       return inStation(
