@@ -6,5 +6,5 @@ import { adminQuery, databaseUrlFor } from '../../dev/localPostgres.js'
 export async function createThrowawayDatabase() {
   const name = `mastline_test_${randomBytes(6).toString('hex')}`
   await adminQuery(`CREATE DATABASE ${name}`)
-  return { url: databaseUrlFor(name), drop: () => adminQuery(`DROP DATABASE ${name} WITH (FORCE)`) }
+  return { url: databaseUrlFor(name), drop: () => adminQuery(`DROP DATABASE IF EXISTS ${name} WITH (FORCE)`) }
 }

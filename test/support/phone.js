@@ -41,13 +41,11 @@ export async function openPhone(
     await page.waitForFunction((element) => element.map?.loaded(), await map.elementHandle())
     return map.evaluate(
       ({ map: drawn }, id) =>
-        drawn
-          .queryRenderedFeatures({ layers: [id] })
-          .map(({ properties, geometry }) => ({
-            ...drawn.getLayer(id).serialize().paint,
-            ...properties,
-            ...(geometry.type === 'Point' && drawn.project(geometry.coordinates))
-          })),
+        drawn.queryRenderedFeatures({ layers: [id] }).map(({ properties, geometry }) => ({
+          ...drawn.getLayer(id).serialize().paint,
+          ...properties,
+          ...(geometry.type === 'Point' && drawn.project(geometry.coordinates))
+        })),
       layer
     )
   }

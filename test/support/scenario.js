@@ -46,10 +46,10 @@ function inStation(account, station) {
       return page.more ? [page, ...(await this.changes(page.cursor))] : [page]
     },
 
-    async list(kind) {
+    async list(kind, pageSize = 2000) {
       const records = []
       for (let after = ''; after !== null;) {
-        const page = await account.get(`${path}/${kind}?limit=2000&after=${after}`)
+        const page = await account.get(`${path}/${kind}?limit=${pageSize}&after=${after}`)
         records.push(...page.items)
         after = page.next
       }

@@ -19,10 +19,25 @@ export async function startTestServer({ environment, parts } = {}) {
   const settings = readSettings({ ...serverEnvironment(database.url, mail.url), LOG_LEVEL: 'silent', ...environment })
   const server = await startServer(settings, parts)
 
+  async function expiringTables() {
+    const columns = await server.db.rows(
+      `SELECT table_name FROM information_schema.columns WHERE column_name = 'expires_at' ORDER BY 1`
+    )
+    return columns.map((column) => column.table_name)
+  }
+
   return {
     ...scenarioOn(server.url, mail),
     db: server.db,
     databaseUrl: database.url,
+    expiringTables,
+
+    /** Brings every expiry nearer by a PostgreSQL interval. */
+    async letTimePass(interval) {
+      for (const table of await expiringTables())
+        await server.db.rows(`UPDATE ${table} SET expires_at = expires_at - $1::interval`, [interval])
+    },
+
     async close() {
       await server.close()
       await mail.close()
