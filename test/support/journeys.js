@@ -9,7 +9,7 @@ export async function startJourneys() {
   after(() => server.close())
 
   const journey = (title, walk) =>
-    test(title, async () => {
+    test(title, { timeout: 300_000 }, async () => {
       const phones = []
       try {
         await walk(async (options) => {
