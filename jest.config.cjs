@@ -17,6 +17,7 @@ const SHIPPED_AS_ES_MODULES = [
 module.exports = {
   preset: '@react-native/jest-preset',
   roots: ['<rootDir>/src'],
+  setupFiles: ['<rootDir>/test/jest/setup.js'],
   testMatch: ['**/*.spec.js?(x)'],
   testTimeout: 60_000,
   transform: {

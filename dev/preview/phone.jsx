@@ -6,12 +6,11 @@ import { conditions } from './sharedConditions.js'
 import { App } from '../../src/App.jsx'
 import { signInWithoutScreens } from '../signInWithoutScreens.js'
 import { createBrowserDevice } from '../standIns/browserDevice.js'
+import { fetchUnlessInAirplaneMode } from '../standIns/phoneParts.js'
 
 const appProps = { device: createBrowserDevice(conditions), apiUrl: '/api' }
 
-const fetchOnline = window.fetch.bind(window)
-window.fetch = (...request) =>
-  conditions.get().isAirplaneMode ? Promise.reject(new TypeError('Network request failed')) : fetchOnline(...request)
+window.fetch = fetchUnlessInAirplaneMode(conditions, window.fetch.bind(window))
 
 // Journeys set the conditions through this.
 window.conditions = conditions

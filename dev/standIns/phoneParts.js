@@ -59,3 +59,8 @@ export const createPhoneParts = (conditions, clock) => ({
   },
   dialer: { call: async (number) => conditions.set({ dialled: number }) }
 })
+
+export const fetchUnlessInAirplaneMode =
+  (conditions, fetchOnline) =>
+  (...request) =>
+    conditions.get().isAirplaneMode ? Promise.reject(new TypeError('Network request failed')) : fetchOnline(...request)

@@ -19,6 +19,7 @@ export const accountHandlers = (route, { users, sessions, codes }) => [
   }),
 
   route('DELETE /auth/session', {}, ({ token }) => void sessions.delete(token)),
+  route('POST /auth/passkey/request', { isOpen: true }, () => ({ challenge: randomUUID() })),
   route('GET /auth/passkey/credentials', {}, () => ({ items: [] })),
   route('GET /me', {}, ({ user }) => user),
   route('PATCH /me', { schema: profileSchema }, ({ user, body }) => Object.assign(user, body)),

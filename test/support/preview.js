@@ -19,18 +19,12 @@ export async function startPreview() {
   const plugins = [previewRoutes({ apiUrl: server.url, inbox: server.mail })]
   const vite = await preview(previewConfig({ apiUrl: server.url, port, outDir, plugins }))
 
-  async function loginFor({ account, station }) {
-    const { email } = account.user
-    await server.nobody.post('/auth/code/request', { email })
-    return { email, code: server.mail.signInCodeFor(email), ...(station && { stationId: station.id }) }
-  }
-
   return {
     ...server,
     origin,
     /** A phone with storage of its own. Given `as`, which is `{ account, station }`, it starts as that returning user's. */
     openPhone: async ({ as, ...options } = {}) =>
-      openPhone(browser, { origin, login: as && (await loginFor(as)), ...options }),
+      openPhone(browser, { origin, login: as && (await server.loginFor(as)), ...options }),
     async close() {
       await browser.close()
       await vite.close()

@@ -67,6 +67,12 @@ export function scenarioOn(url, mail) {
     mailsTo: (email) => mail.mails.filter(({ to }) => to.includes(email)),
     nobody: apiCaller(url),
     signIn,
+    /** What signInWithoutScreens needs. */
+    async loginFor({ account: { user }, station }) {
+      await this.nobody.post('/auth/code/request', { email: user.email })
+      return { email: user.email, code: mail.signInCodeFor(user.email), ...(station && { stationId: station.id }) }
+    },
+
     async newStation({ account, ...fields } = {}) {
       account ??= await signIn(newEmail('engineer'))
       const station = await account.post('/stations', {

@@ -10,8 +10,9 @@ import { typedAgeText } from '../../components/PositionNotices.jsx'
 
 function Tile({ title, icon, figure, variant = 'figureMedium', color, sentence, onPress }) {
   const styles = useStyles(makeStyles)
+  // Voice control finds a button by the words on it, so they lead its name.
   return (
-    <Touchable aria-label={sentence} onPress={onPress} style={styles.tile}>
+    <Touchable aria-label={`${title}: ${figure}. ${sentence}`} onPress={onPress} style={styles.tile}>
       <View style={styles.title}>
         <Caption color={color ?? 'onSurfaceVariant'}>{title}</Caption>
         <Icon name={icon} size={18} color="primary" />
@@ -39,7 +40,7 @@ export function PathTiles({ distanceM, distanceUnit, truck: { position, ageMs },
         figure: age,
         variant: 'titleLarge',
         color: 'warning',
-        sentence: t('aim.spoken.typed', { age })
+        sentence: t('aim.spoken.typed')
       }
     : {
         title: t('aim.accuracy'),
