@@ -13,6 +13,7 @@ import { exportRoutes } from './exports/routes.js'
 import { feedRoutes } from './feed/routes.js'
 import { geocodeRoutes } from './geocode/routes.js'
 import { limitClients } from './http/clientLimit.js'
+import { COMPRESSION } from './http/compression.js'
 import { ApiError, sendError } from './http/errors.js'
 import { setSafeHeaders } from './http/headers.js'
 import { serviceRoutes } from './http/serviceRoutes.js'
@@ -58,7 +59,7 @@ export async function buildServer(parts) {
   sweepWhileRunning(app, db)
 
   await app.register(swagger, { openapi: OPENAPI, transform: jsonSchemaTransform })
-  await app.register(compress, { encodings: ['br', 'gzip'], globalDecompression: false })
+  await app.register(compress, COMPRESSION)
   await limitClients(app, db)
 
   const mount = (plugins, guard) =>

@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict'
 import { after, it } from 'node:test'
 
-import { shotFromRow } from '@mastline/core'
+import { shotsFromColumns } from '@mastline/core'
 
 import { assertRefused } from '../../test/support/answers.js'
 import { shotAt } from '../../test/support/scenario.js'
@@ -25,7 +25,7 @@ it('ends the sessions and passkeys of a deleted account, and leaves its shots un
   await assertRefused(otherPhone.send('GET', '/me'), 401, 'signed_out')
   assert.deepEqual(await server.db.rows('SELECT id FROM passkeys'), [])
   const [{ shots, people }] = await admin.changes(cursor)
-  assert.deepEqual([shotFromRow(shots.saved[0]).userId, people[id]], [null, undefined])
+  assert.deepEqual([shotsFromColumns(shots.saved)[0].userId, people[id]], [null, undefined])
   assert.deepEqual(await (await server.signIn(email)).get('/stations'), { items: [] })
 })
 

@@ -21,6 +21,8 @@ export function connectDatabase({ databaseUrl, databaseConnections }, log) {
     connectionTimeoutMillis: 10_000,
     idleTimeoutMillis: 60_000,
     keepAlive: true,
+    // A connection that has silently died must not hold up those who wait behind it.
+    query_timeout: 30_000,
     // A process that vanishes mid-transaction must not keep a station locked.
     idle_in_transaction_session_timeout: 15_000
   })

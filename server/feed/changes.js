@@ -7,12 +7,21 @@ import { findStation } from '../stations/stations.js'
 
 const SHOTS_PER_PAGE = 2000
 
-const savedAndDeleted = (savedJson) => `
-  '{"saved":[' || coalesce(string_agg(${savedJson}::text, ',') FILTER (WHERE NOT deleted), '') ||
-  '],"deleted":' || coalesce(json_agg(id) FILTER (WHERE deleted), '[]') || '}'`
+const ARE_SAVED = 'FILTER (WHERE NOT deleted)'
+
+// Joined as text, since PostgreSQL's JSON builders would pad and copy each part again.
+const savedAndDeleted = (savedParts) =>
+  `concat('{"saved":', ${savedParts}, ',"deleted":', coalesce(json_agg(id) FILTER (WHERE deleted), '[]'), '}')`
+
+const recordsOf = (kind) =>
+  `'[', string_agg((SELECT row_to_json(record) FROM (SELECT ${RECORD[kind]}) AS record)::text, ',') ${ARE_SAVED}, ']'`
+
+const shotColumn = (field) => `'"${field}":', coalesce(array_to_json(array_agg(${valueOf(field)}) ${ARE_SAVED}), '[]')`
+
+const SHOTS_IN_COLUMNS = `'{', ${SHOT_COLUMNS.map(shotColumn).join(", ',', ")}, '}'`
 
 const changedSetup = (kind) => `(
-  SELECT ${savedAndDeleted(`(SELECT row_to_json(record) FROM (SELECT ${RECORD[kind]}) AS record)`)}
+  SELECT ${savedAndDeleted(recordsOf(kind))}
   FROM ${kind} WHERE station_id = $1 AND change_number > $2 HAVING count(*) > 0
 ) AS ${kind}`
 
@@ -25,7 +34,7 @@ const CHANGES = `
     ) END AS people
   FROM stations, (
     SELECT count(*)::int AS shot_count, max(change_number) AS last_shot_change,
-      CASE WHEN count(*) > 0 THEN ${savedAndDeleted(`json_build_array(${SHOT_COLUMNS.map(valueOf)})`)} END AS shots
+      CASE WHEN count(*) > 0 THEN ${savedAndDeleted(SHOTS_IN_COLUMNS)} END AS shots
     FROM (SELECT * FROM shots WHERE station_id = $1 AND change_number > $3 ORDER BY change_number LIMIT $4) AS changed
   ) AS page
   WHERE id = $1`

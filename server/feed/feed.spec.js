@@ -9,7 +9,7 @@ import { startTestServer } from '../../test/support/server.js'
 const server = await startTestServer()
 after(() => server.close())
 
-const shotIdsIn = (pages) => pages.flatMap(({ shots }) => shots?.saved ?? []).map(([id]) => id)
+const shotIdsIn = (pages) => pages.flatMap(({ shots }) => shots?.saved.id ?? [])
 
 it('sends a new phone its sites first, then every shot once', async () => {
   const { admin, site } = await server.stationWithSite()

@@ -26,19 +26,17 @@ const NEWEST_FIRST = {
 const PAGE = forEachKind((kind) => {
   const { order, isAfter, marker, last } = kind === 'shots' ? NEWEST_FIRST : BY_ID
   const pageWhere = (condition) => `
-    SELECT row_to_json(page)::text AS json FROM (
-      SELECT coalesce(array_to_json(array_agg(item)), '[]') AS items,
-        CASE WHEN count(*) = $2 THEN ${last}((${marker}) COLLATE "C") END AS next
-      FROM (
-        SELECT ${RECORD[kind]} FROM ${kind}
-        WHERE station_id = $1 AND NOT deleted AND ${condition} ORDER BY ${order} LIMIT $2
-      ) AS item
-    ) AS page`
+    SELECT string_agg(row_to_json(item)::text, ',') AS items,
+      CASE WHEN count(*) = $2 THEN ${last}((${marker}) COLLATE "C") END AS next
+    FROM (
+      SELECT ${RECORD[kind]} FROM ${kind}
+      WHERE station_id = $1 AND NOT deleted AND ${condition} ORDER BY ${order} LIMIT $2
+    ) AS item`
   return { first: pageWhere('true'), later: pageWhere(isAfter) }
 })
 
 /** `{ items, next }` as JSON text. `after` holds the parts of the previous page's `next`. */
 export async function recordPageJson(db, stationId, kind, { limit, after = [] }) {
-  const { json } = await db.row(PAGE[kind][after.length > 0 ? 'later' : 'first'], [stationId, limit, ...after])
-  return json
+  const { items, next } = await db.row(PAGE[kind][after.length > 0 ? 'later' : 'first'], [stationId, limit, ...after])
+  return `{"items":[${items ?? ''}],"next":${JSON.stringify(next)}}`
 }

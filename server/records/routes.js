@@ -4,7 +4,7 @@ import { fields, importSchema, LIMITS, saveSchemas } from '@mastline/core'
 
 import { deleteRecord } from './delete.js'
 import { recordPageJson } from './read.js'
-import { saveRecord, saveRecords } from './save.js'
+import { createRecordSaver, saveRecords } from './save.js'
 import { sendJsonText } from '../http/headers.js'
 
 const recordParams = z.object({ stationId: z.string(), recordId: fields.id })
@@ -20,6 +20,8 @@ const pageQuery = (kind) =>
   })
 
 export async function recordRoutes(app, { db }) {
+  const saveRecord = createRecordSaver(db)
+
   for (const [kind, saveSchema] of Object.entries(saveSchemas)) {
     app.get(`/stations/:stationId/${kind}`, {
       schema: { summary: `A page of ${kind}, as { items, next }`, querystring: pageQuery(kind) },
@@ -33,7 +35,7 @@ export async function recordRoutes(app, { db }) {
         params: recordParams,
         body: saveSchema
       },
-      handler: ({ member, params, body }) => saveRecord(db, member, kind, { ...body, id: params.recordId })
+      handler: ({ member, params, body }) => saveRecord(member, kind, { ...body, id: params.recordId })
     })
 
     app.delete(`/stations/:stationId/${kind}/:recordId`, {

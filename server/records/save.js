@@ -1,8 +1,9 @@
 import { judgeSave, limitProblem } from '@mastline/core'
 
+import { createShotAdder } from './newShots.js'
 import { allRecords, findRecords } from './read.js'
 import { replaceOnSites } from './siteAddresses.js'
-import { addShot, lockStation, writeRecords } from './statements.js'
+import { lockStation, writeRecords } from './statements.js'
 import { ApiError, invalidField } from '../http/errors.js'
 
 const withoutFlag = ({ deleted, ...record }) => record
@@ -55,12 +56,16 @@ export const saveRecords = (db, member, kind, records) =>
     return [...written, ...repeated]
   })
 
-export async function saveRecord(db, member, kind, record) {
-  try {
-    // A new shot has no limit to check and nothing to conflict with, so it needs no transaction.
-    const added = kind === 'shots' && (await addShot(db, member, record))
-    return added || (await saveRecords(db, member, kind, [record]))[0]
-  } catch (error) {
-    throw error.constraint === 'shot_site' ? invalidField('siteId', 'That site is not in this station') : error
+export function createRecordSaver(db) {
+  const addShot = createShotAdder(db)
+
+  return async (member, kind, record) => {
+    try {
+      // A new shot has no limit to check and nothing to conflict with, so it needs no transaction.
+      const added = kind === 'shots' && (await addShot(member, record))
+      return added || (await saveRecords(db, member, kind, [record]))[0]
+    } catch (error) {
+      throw error.constraint === 'shot_site' ? invalidField('siteId', 'That site is not in this station') : error
+    }
   }
 }

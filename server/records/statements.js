@@ -7,20 +7,21 @@ const numbersFor = (count, onlyIf = 'true') => `
     RETURNING last_change - ${count} AS before
   )`
 
+/** Inserts the records in the JSON array $2. */
 function insertFromJson(kind, { author, types }) {
-  const fields = Object.keys(types)
+  const typed = Object.entries({ id: 'uuid', [author]: 'uuid', ...types })
   return `
-    INSERT INTO ${kind} AS old (station_id, ${columnOf(author)}, change_number, id, ${fields.map(columnOf)})
-    SELECT $1, $2, before + ordinality, id, ${fields.map((field) => `"${field}"`)}
+    INSERT INTO ${kind} AS old (station_id, change_number, ${typed.map(([field]) => columnOf(field))})
+    SELECT $1, before + ordinality, ${typed.map(([field]) => `"${field}"`)}
     FROM numbers, ROWS FROM (
-      json_to_recordset($3) AS (id uuid, ${fields.map((field) => `"${field}" ${types[field]}`)})
+      json_to_recordset($2) AS (${typed.map(([field, type]) => `"${field}" ${type}`)})
     ) WITH ORDINALITY`
 }
 
 const WRITE = forEachKind((kind, table) => {
   const columns = [...Object.keys(table.types), table.author, 'changeNumber'].map(columnOf)
   return `
-    WITH ${numbersFor('$4::int')} ${insertFromJson(kind, table)}
+    WITH ${numbersFor('$3::int')} ${insertFromJson(kind, table)}
     ON CONFLICT (station_id, id) DO UPDATE
     SET ${columns.map((column) => `${column} = excluded.${column}`)}, updated_at = later_than(old.updated_at)
     RETURNING ${RECORD[kind]}`
@@ -29,17 +30,21 @@ const WRITE = forEachKind((kind, table) => {
 /** Adds or overwrites records, and returns them as stored. */
 export async function writeRecords(tx, { stationId, userId }, kind, records) {
   if (records.length === 0) return []
-  return tx.rows(WRITE[kind], [stationId, userId, JSON.stringify(records), records.length])
+  const signed = records.map((record) => ({ ...record, [TABLES[kind].author]: userId }))
+  return tx.rows(WRITE[kind], [stationId, JSON.stringify(signed), records.length])
 }
 
-const ADD_SHOT = `
-  WITH ${numbersFor(1, 'NOT EXISTS (SELECT FROM shots WHERE station_id = $1 AND id = $4)')}
-  ${insertFromJson('shots', TABLES.shots)}
+const ANY_ID_IS_FREE = `EXISTS (
+  SELECT FROM unnest($3::uuid[]) AS wanted WHERE (SELECT id FROM shots WHERE station_id = $1 AND id = wanted) IS NULL
+)`
+
+export const ADD_SHOTS = `
+  WITH ${numbersFor('cardinality($3::uuid[])', ANY_ID_IS_FREE)} ${insertFromJson('shots', TABLES.shots)}
   ON CONFLICT DO NOTHING RETURNING ${RECORD.shots}`
 
-/** Returns the stored shot, or undefined when its id is taken. */
-export const addShot = (db, { stationId, userId }, shot) =>
-  db.row(ADD_SHOT, [stationId, userId, JSON.stringify([shot]), shot.id])
+/** Adds those of the shots whose id is not taken, and returns them as stored. */
+export const addShots = (db, stationId, shots) =>
+  db.rows(ADD_SHOTS, [stationId, JSON.stringify(shots), shots.map(({ id }) => id)])
 
 /** Applies an SQL assignment to the live records whose `field` holds `value`, as a change of its own for each. */
 const amendWhere = (tx, stationId, kind, { field, value, assignment }) =>

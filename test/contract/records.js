@@ -2,7 +2,7 @@ import assert from 'node:assert/strict'
 import { randomUUID } from 'node:crypto'
 import { it } from 'node:test'
 
-import { shotFromRow, siteSchema } from '@mastline/core'
+import { shotsFromColumns, siteSchema } from '@mastline/core'
 
 import { assertRefused } from '../support/answers.js'
 import { NORTH_RIDGE, shotAt } from '../support/scenario.js'
@@ -114,7 +114,7 @@ export function recordsContract(api) {
     await admin.remove('units', unit)
     const [{ sites, units, shots }] = await admin.changes(cursor)
     assert.deepEqual(
-      [sites, units, shots.saved.map(shotFromRow)],
+      [sites, units, shotsFromColumns(shots.saved)],
       [undefined, { saved: [], deleted: [unit.id] }, [shot]]
     )
   })

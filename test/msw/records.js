@@ -1,4 +1,11 @@
-import { canDeleteShot, importSchema, judgeSave, saveSchemas, shotToRow, withAddressReplaced } from '@mastline/core'
+import {
+  canDeleteShot,
+  importSchema,
+  judgeSave,
+  saveSchemas,
+  shotsToColumns,
+  withAddressReplaced
+} from '@mastline/core'
 
 import { refusal } from './routing.js'
 import { liveRecords, stationAsSeenBy, store } from './stationState.js'
@@ -49,9 +56,10 @@ function changesSince({ station, member, query }) {
     for (const { record, isDeleted } of [...rows.values()].filter(({ change }) => change > since)) {
       page[kind] ??= { saved: [], deleted: [] }
       if (isDeleted) page[kind].deleted.push(record.id)
-      else page[kind].saved.push(kind === 'shots' ? shotToRow(record) : record)
+      else page[kind].saved.push(record)
     }
   }
+  if (page.shots) page.shots.saved = shotsToColumns(page.shots.saved)
   return page
 }
 

@@ -1,11 +1,11 @@
-import { shotFromRow, shotToRow } from '@mastline/core'
+import { shotsFromColumns, shotsToColumns } from '@mastline/core'
 
 // Sized so that a chunk of the largest records that the schemas allow stays under 2 MB, Android's limit for one value.
 const RECORDS_PER_CHUNK = { sites: 200, units: 500, recipients: 500, shots: 500 }
 
-export const packChunk = (kind, records) => (kind === 'shots' ? records.map(shotToRow) : records)
+export const packChunk = (kind, records) => (kind === 'shots' ? shotsToColumns(records) : records)
 
-export const unpackChunk = (kind, stored) => (kind === 'shots' ? stored.map(shotFromRow) : stored)
+export const unpackChunk = (kind, stored) => (kind === 'shots' ? shotsFromColumns(stored) : stored)
 
 /**
  * The chunks after a change. A record stays in the chunk that it first went into, and a chunk that did not change is

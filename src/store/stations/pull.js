@@ -1,9 +1,9 @@
-import { shotFromRow } from '@mastline/core'
+import { shotsFromColumns } from '@mastline/core'
 
 async function* pagesAfter(api, stationId, cursor) {
   for (let page = { cursor, more: true }; page.more;) {
     page = await api.get(`/stations/${stationId}/changes`, { since: page.cursor })
-    yield { ...page, shots: page.shots && { ...page.shots, saved: page.shots.saved.map(shotFromRow) } }
+    yield { ...page, shots: page.shots && { ...page.shots, saved: shotsFromColumns(page.shots.saved) } }
   }
 }
 
