@@ -15,19 +15,20 @@ export const allRecords = (db, stationId, kind) =>
     stationId
   ])
 
-const BY_ID = { order: 'id', isAfter: 'id > $3', marker: 'id::text', last: 'max' }
+// Null unless the page is full.
+const LAST_ID = '(array_agg(id))[$2::int]'
+
+const BY_ID = { order: 'id', isAfter: 'id > $3', next: LAST_ID }
 const NEWEST_FIRST = {
   order: 'taken_at DESC, id DESC',
   isAfter: '(taken_at, id) < ($3, $4)',
-  marker: `"takenAt" || '_' || id`,
-  last: 'min'
+  next: `min("takenAt" COLLATE "C") || '_' || ${LAST_ID}`
 }
 
 const PAGE = forEachKind((kind) => {
-  const { order, isAfter, marker, last } = kind === 'shots' ? NEWEST_FIRST : BY_ID
+  const { order, isAfter, next } = kind === 'shots' ? NEWEST_FIRST : BY_ID
   const pageWhere = (condition) => `
-    SELECT string_agg(row_to_json(item)::text, ',') AS items,
-      CASE WHEN count(*) = $2 THEN ${last}((${marker}) COLLATE "C") END AS next
+    SELECT string_agg(row_to_json(item)::text, ',') AS items, ${next} AS next
     FROM (
       SELECT ${RECORD[kind]} FROM ${kind}
       WHERE station_id = $1 AND NOT deleted AND ${condition} ORDER BY ${order} LIMIT $2
