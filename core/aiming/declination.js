@@ -7,11 +7,12 @@ const NOTABLE_DRIFT_DEG = 1
 /** Magnetic declination in degrees, east positive, from the World Magnetic Model (WMM2025, good until 2030). */
 export const declinationAt = ({ lat, lon, altitudeM }, date) => magvar(lat, lon, (altitudeM ?? 0) / 1000, date)
 
-/** The model's value for a station, or null with no active site. The median, so that one mistyped site cannot skew it. */
+/** The model's value amid a station's active sites, or null with none. At their median, so that one mistyped site cannot skew it. */
 export function modelDeclination(sites, date) {
-  const values = sites.filter(({ active }) => active).map((site) => declinationAt(site, date))
-  if (values.length === 0) return null
-  return Number(values.sort((a, b) => a - b)[Math.floor(values.length / 2)].toFixed(1))
+  const active = sites.filter((site) => site.active)
+  if (active.length === 0) return null
+  const median = (axis) => active.map((site) => site[axis]).sort((a, b) => a - b)[Math.floor(active.length / 2)]
+  return Number(declinationAt({ lat: median('lat'), lon: median('lon') }, date).toFixed(1))
 }
 
 export const isDeclinationAdrift = (storedDeg, modelDeg) =>

@@ -13,8 +13,10 @@ import { useTheme } from '../styles/index.js'
 
 const Stack = createNativeStackNavigator()
 
-const screensOf = (components) =>
-  Object.entries(components).map(([name, component]) => <Stack.Screen key={name} name={name} component={component} />)
+const screensOf = (screens) =>
+  Object.entries(screens).map(([name, getComponent]) => (
+    <Stack.Screen key={name} name={name} getComponent={getComponent} />
+  ))
 
 export function AppNavigator() {
   const { t } = useTranslation()

@@ -20,31 +20,33 @@ import { StationPickerScreen } from '../screens/StationPickerScreen/StationPicke
 import { UnitFormScreen } from '../screens/UnitFormScreen/UnitFormScreen.jsx'
 import { UnitsScreen } from '../screens/UnitsScreen/UnitsScreen.jsx'
 
+// Behind functions, since Metro loads a module only when its export is first used.
+
 /** For anyone signed in. */
 export const ACCOUNT_SCREENS = {
-  CreateStation: CreateStationScreen,
-  JoinStation: JoinStationScreen,
-  Licences: LicencesScreen,
-  Outbox: OutboxScreen,
-  Passkeys: PasskeysScreen,
-  Settings: SettingsScreen
+  CreateStation: () => CreateStationScreen,
+  JoinStation: () => JoinStationScreen,
+  Licences: () => LicencesScreen,
+  Outbox: () => OutboxScreen,
+  Passkeys: () => PasskeysScreen,
+  Settings: () => SettingsScreen
 }
 
 /** For as long as a station is open. */
 export const STATION_SCREENS = {
-  Import: ImportScreen,
-  LogShot: LogShotScreen,
-  Members: MembersScreen,
-  Notify: NotifyScreen,
-  PasteList: PasteListScreen,
-  RecipientForm: RecipientFormScreen,
-  Recipients: RecipientsScreen,
-  Shot: ShotScreen,
-  SiteEditorMap: SiteEditorMapScreen,
-  SiteForm: SiteFormScreen,
-  SitePicker: SitePickerScreen,
-  Sites: SitesScreen,
-  UnitForm: UnitFormScreen,
-  Units: UnitsScreen,
-  SwitchStation: StationPickerScreen
+  Import: () => ImportScreen,
+  LogShot: () => LogShotScreen,
+  Members: () => MembersScreen,
+  Notify: () => NotifyScreen,
+  PasteList: () => PasteListScreen,
+  RecipientForm: () => RecipientFormScreen,
+  Recipients: () => RecipientsScreen,
+  Shot: () => ShotScreen,
+  SiteEditorMap: () => SiteEditorMapScreen,
+  SiteForm: () => SiteFormScreen,
+  SitePicker: () => SitePickerScreen,
+  Sites: () => SitesScreen,
+  UnitForm: () => UnitFormScreen,
+  Units: () => UnitsScreen,
+  SwitchStation: () => StationPickerScreen
 }

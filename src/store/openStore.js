@@ -40,6 +40,9 @@ export async function openStore({ device, apiUrl }) {
   const redux = createRedux(device.storage, choices)
   const queryClient = createQueryClient()
   const session = createSession({ device, apiUrl, redux, queryClient })
+  const positionTracker = createPositionTracker(device)
+  // The first fix is the longest wait of a launch, so it starts before anything is read or drawn.
+  if (redux.getState().selection[user?.id]?.stationId) positionTracker.start()
   if (user) await session.restore(user)
 
   const stopFollowingNetwork = device.network.watch((isOnline) => {
@@ -57,8 +60,9 @@ export async function openStore({ device, apiUrl }) {
     redux,
     queryClient,
     session,
-    positionTracker: createPositionTracker(device),
+    positionTracker,
     close() {
+      positionTracker.stop()
       stopFollowingNetwork()
       stopFollowingLifecycle()
       session.account()?.outbox.pause()

@@ -1,4 +1,5 @@
 import { FlashList } from '@shopify/flash-list'
+import { useMemo, useState } from 'react'
 import { View } from 'react-native'
 import { FAB } from 'react-native-paper'
 
@@ -11,10 +12,15 @@ const keyOf = (item) => (isHeading(item) ? item : item.id)
 // FlashList would otherwise hold the old first row in place, and hide a new one above it.
 const TOP_FOLLOWS_DATA = { disabled: true }
 
+// FlashList lays out every item that it is given, so it gets more only as the reader nears the end.
+const FIRST_ITEMS = 200
+
 /** A long list. A string among `items` is a section heading. `action` is `{ icon, label, onPress }` for the floating button. */
 export function List({ items, renderItem, header, empty, action }) {
   const styles = useStyles(makeStyles)
   const { colors } = useTheme()
+  const [reach, setReach] = useState(FIRST_ITEMS)
+  const reached = useMemo(() => items.slice(0, reach), [items, reach])
 
   return (
     <View style={styles.column}>
@@ -26,7 +32,9 @@ export function List({ items, renderItem, header, empty, action }) {
         </Scroll>
       ) : (
         <FlashList
-          data={items}
+          data={reached}
+          onEndReached={() => reach < items.length && setReach(2 * reach)}
+          onEndReachedThreshold={4}
           keyExtractor={keyOf}
           getItemType={(item) => typeof item}
           renderItem={({ item }) => (isHeading(item) ? <SectionHeading title={item} /> : renderItem(item))}

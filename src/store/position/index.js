@@ -43,11 +43,16 @@ export function useTruckPosition() {
   }
 }
 
+export function useHasPosition() {
+  const { subscribe, current } = useAppStore().positionTracker
+  return useSyncExternalStore(subscribe, () => Boolean(current()))
+}
+
 /** For screens that need the position at one moment, and should not render with each fix. */
 export function usePositionActions() {
   const { positionTracker } = useAppStore()
   return {
     setTyped: positionTracker.setTyped,
-    currentPosition: () => positionTracker.snapshot().typed ?? positionTracker.snapshot().fix
+    currentPosition: positionTracker.current
   }
 }

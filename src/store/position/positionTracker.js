@@ -5,6 +5,7 @@ export function createPositionTracker({ position, lifecycle, clock }) {
   const listeners = new Set()
   let state = { fix: null, typed: null, problem: null }
   let leftAt = null
+  let stopWatching, stopFollowing
 
   function update(changes) {
     state = { ...state, ...changes }
@@ -17,8 +18,16 @@ export function createPositionTracker({ position, lifecycle, clock }) {
       onProblem: (problem) => update({ fix: null, problem })
     })
 
+  function follow(isInFront) {
+    stopWatching?.()
+    if (isInFront && leftAt !== null && clock.now() - leftAt >= TYPED_POSITION_BACKGROUND_MS) update({ typed: null })
+    leftAt = isInFront ? null : clock.now()
+    stopWatching = isInFront ? watch() : null
+  }
+
   return {
     snapshot: () => state,
+    current: () => state.typed ?? state.fix,
 
     subscribe(listener) {
       listeners.add(listener)
@@ -27,21 +36,18 @@ export function createPositionTracker({ position, lifecycle, clock }) {
 
     setTyped: (typed) => update({ typed: typed && { ...typed, accuracyM: null, fixedAt: clock.now() } }),
 
-    /** Holds the one GPS watch while the app is in front. Returns the function that ends it. */
-    track() {
-      let stopWatching = watch()
-      const stopFollowing = lifecycle.watch((isInFront) => {
-        stopWatching?.()
-        if (isInFront && leftAt !== null && clock.now() - leftAt >= TYPED_POSITION_BACKGROUND_MS)
-          update({ typed: null })
-        leftAt = isInFront ? null : clock.now()
-        stopWatching = isInFront ? watch() : null
-      })
-      return () => {
-        stopFollowing()
-        stopWatching?.()
-        update({ fix: null, typed: null, problem: null })
-      }
+    /** Holds the one GPS watch whenever the app is in front, until `stop`. */
+    start() {
+      if (stopFollowing) return
+      stopFollowing = lifecycle.watch(follow)
+      follow(true)
+    },
+
+    stop() {
+      stopFollowing?.()
+      stopWatching?.()
+      stopFollowing = stopWatching = null
+      update({ fix: null, typed: null, problem: null })
     }
   }
 }

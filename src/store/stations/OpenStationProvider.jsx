@@ -28,7 +28,11 @@ export function OpenStationProvider({ children }) {
     refetchOnReconnect: 'always',
     notifyOnChangeProps: []
   })
-  useEffect(() => (isOpen ? positionTracker.track() : undefined), [isOpen, positionTracker])
+  useEffect(() => {
+    if (!isOpen) return positionTracker.stop()
+    positionTracker.start()
+    return positionTracker.stop
+  }, [isOpen, positionTracker])
 
   return <StationContext value={open}>{children}</StationContext>
 }

@@ -6,7 +6,7 @@ import { changeChunks, packChunk, unpackChunk } from './chunks.js'
 
 const KINDS = [...SETUP_KINDS, 'shots']
 // Reading in batches lets the screen draw between them.
-const CHUNKS_PER_READ = 20
+const CHUNKS_PER_READ = 10
 
 const perKind = (valueOf) => Object.fromEntries(KINDS.map((kind) => [kind, valueOf(kind)]))
 
