@@ -35,6 +35,7 @@ export function List({ items, renderItem, header, empty, action }) {
           data={reached}
           onEndReached={() => reach < items.length && setReach(2 * reach)}
           onEndReachedThreshold={4}
+          drawDistance={step(30)}
           keyExtractor={keyOf}
           getItemType={(item) => typeof item}
           renderItem={({ item }) => (isHeading(item) ? <SectionHeading title={item} /> : renderItem(item))}
