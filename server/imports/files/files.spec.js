@@ -4,8 +4,9 @@ import { describe, it } from 'node:test'
 
 import { zipSync } from 'fflate'
 
-import { LIMITS } from '@mastline/core'
+import { LIMITS, SETUP_KINDS } from '@mastline/core'
 
+import { writeCsv } from '../../exports/csv.js'
 import { kml, placemark, preview, valuesOf, verdicts, workbook } from '../fixtures/files.js'
 
 const fixture = (path) => readFileSync(new URL(`../fixtures/${path}`, import.meta.url))
@@ -120,5 +121,10 @@ describe('refusing a file', () => {
     ]
   ]) {
     it(`names the cause for ${what}`, () => assert.rejects(preview('sites', content), { code, message }))
+  }
+
+  for (const kind of SETUP_KINDS) {
+    it(`takes no record from an unfilled template of ${kind}`, () =>
+      assert.rejects(preview(kind, Buffer.from(writeCsv([], kind))), /only headings/))
   }
 })

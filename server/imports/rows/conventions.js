@@ -12,9 +12,10 @@ const isInUnitedStates = ({ lat, lon }) => lat > 17 && lon < -64
 
 /** The decimal mark of the table's numbers, where they or the format show it. */
 function findDecimalMark({ sheet, columns }) {
-  if (!sheet.delimiter) return '.'
   const numbers = columns.flatMap(({ field, samples }) => (NUMERIC_FIELDS.includes(field) ? samples : []))
   const marks = new Set(numbers.flatMap((text) => /^-?\d+([.,])(?:\d\d?|\d{4,})$/.exec(text)?.[1] ?? []))
+  // A workbook's true numbers always come with a point, but its text cells can use either.
+  if (!sheet.delimiter) return marks.has(',') ? undefined : '.'
   if (marks.size === 0 && sheet.delimiter === ',') return '.'
   return marks.size === 1 ? [...marks][0] : undefined
 }

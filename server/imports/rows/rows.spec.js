@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict'
 import { describe, it } from 'node:test'
 
-import { preview, valuesOf, verdicts } from '../fixtures/files.js'
+import { preview, valuesOf, verdicts, workbook } from '../fixtures/files.js'
 
 /** Sites that differ only in their last cells. */
 const sitesWith = (header, cells, options) =>
@@ -31,6 +31,22 @@ describe('heights', () => {
 
   it('reads 9,144 by the decimal mark of the other numbers', async () => {
     assert.deepEqual(valuesOf(await preview('units', 'Name;Mast (m)\nA;12,8\nB;9,144'), 'mastHeightM'), [12.8, 9.144])
+  })
+
+  it('does not guess at 1.017 in a workbook that holds decimal commas as text', async () => {
+    const withOther = async (other) =>
+      preview(
+        'units',
+        await workbook({
+          Units: [
+            ['Name', 'Mast (m)'],
+            ['A', other],
+            ['B', '1.017']
+          ]
+        })
+      )
+    assert.deepEqual(verdicts(await withOther('12,8')), ['add', 'refuse mastHeight'])
+    assert.deepEqual(valuesOf(await withOther(12.8), 'mastHeightM'), [12.8, 1.017])
   })
 })
 

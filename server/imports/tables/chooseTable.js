@@ -22,8 +22,9 @@ function toTable(sheet, kind, choices) {
 function likeness({ sheet, headers, rows, columns, missing }, kind) {
   const isOtherKind = kind !== 'sites' && headers.some((header) => axesIn(header).length > 0)
   const fields = columns.filter(({ field }) => field)
+  const isEmptySheet = rows.length === 0 && Boolean(sheet.name)
   return (
-    100 * (rows.length > 0 && missing.length === 0) +
+    100 * (!isEmptySheet && missing.length === 0) +
     40 * SHEET_NAMES[kind].test(sheet.name ?? '') -
     20 * (isOtherKind && Boolean(sheet.name)) +
     fields.length +
