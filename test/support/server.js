@@ -13,8 +13,8 @@ export const serverEnvironment = (databaseUrl, smtpUrl) => ({
 })
 
 /** The real server in this process, on a throwaway database and a real SMTP catcher. */
-export async function startTestServer({ environment, parts } = {}) {
-  const database = await createThrowawayDatabase()
+export async function startTestServer({ environment, parts, database } = {}) {
+  database ??= await createThrowawayDatabase()
   const mail = await startMailCatcher()
   const settings = readSettings({ ...serverEnvironment(database.url, mail.url), LOG_LEVEL: 'silent', ...environment })
   const server = await startServer(settings, parts)
