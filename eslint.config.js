@@ -33,7 +33,7 @@ const IMPORT_ZONES = [
     'src/i18n',
     DEVICE_CONTEXT
   ),
-  mayImport('src/navigation', 'src/screens', 'src/store', 'src/ui', 'src/styles'),
+  mayImport('src/navigation', 'src/screens', 'src/store', 'src/ui', 'src/styles', DEVICE_CONTEXT),
   mayImport('src/screens', 'src/store', 'src/ui', 'src/styles', DEVICE_CONTEXT),
   mayImport('src/store', 'src/api'),
   mayImport('src/ui', 'src/styles'),

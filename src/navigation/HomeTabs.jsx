@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 import { useSafeAreaFrame } from 'react-native-safe-area-context'
 
+import { useDevice } from '../device/DeviceContext.js'
 import { AimScreen } from '../screens/AimScreen/AimScreen.jsx'
 import { TabStrip } from '../screens/components/TabStrip.jsx'
 import { ShotLogScreen } from '../screens/ShotLogScreen/ShotLogScreen.jsx'
@@ -18,11 +19,9 @@ const LOG_PRELOAD_MS = 1000
 
 // The log is read and drawn out of sight, but not until Aim has its figures up.
 function usePreloadsLog() {
+  const { clock } = useDevice()
   const [isDue, setDue] = useState(false)
-  useEffect(() => {
-    const timer = setTimeout(() => setDue(true), LOG_PRELOAD_MS)
-    return () => clearTimeout(timer)
-  }, [])
+  useEffect(() => clock.after(LOG_PRELOAD_MS, () => setDue(true)), [clock])
   return isDue
 }
 

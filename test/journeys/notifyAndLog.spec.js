@@ -2,6 +2,7 @@ import assert from 'node:assert/strict'
 
 import { startJourneys } from '../support/journeys.js'
 import { newEmail, shotAt } from '../support/scenario.js'
+import { seedShots } from '../support/seedShots.js'
 
 const { server, journey } = await startJourneys()
 
@@ -92,4 +93,20 @@ journey('many shots at one place draw as a cluster', async (openPhone) => {
     (await phone.drawnOnMap('shot-clusters')).map((cluster) => cluster.point_count),
     [40]
   )
+})
+
+journey('a long log scrolls down to its oldest shot', async (openPhone) => {
+  const { admin } = await server.stationWithSite()
+  await seedShots(server.db, admin.station.id, 900)
+  const oldSite = await admin.save('sites', { name: 'Old Roof', lat: 41, lon: -75 })
+  await admin.save('shots', shotAt(oldSite, { takenAt: '2001-01-01T12:00:00.000Z' }))
+  const phone = await openPhone({ as: admin })
+  await phone.openTab('Log')
+  await phone.text(/ of 5$/).hover()
+
+  for (let flicks = 0; flicks < 50 && !(await phone.text('Old Roof').isVisible()); flicks++) {
+    await phone.page.mouse.wheel(0, 100_000)
+    await phone.page.waitForTimeout(200)
+  }
+  await phone.see('Jan 1, 2001, 07:00')
 })

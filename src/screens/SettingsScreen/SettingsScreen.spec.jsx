@@ -49,6 +49,7 @@ it("keeps a signed-out user's queue from the next user, and sends it on their re
 
   for (const button of ['Back', 'Settings', 'Sign out', 'Sign out']) await phone.tap(button)
   await phone.signIn(admin.account.user.email)
+  await phone.see('89.8°')
   await phone.tap(/^Outbox/)
   await phone.see(/^Sent · /)
   expect(server.mail.mails.map(({ replyTo }) => replyTo)).toEqual([admin.account.user.email])
