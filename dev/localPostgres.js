@@ -20,7 +20,7 @@ export function databaseUrlFor(name) {
   return url.href
 }
 
-export class PostgresSetupError extends Error {
+class PostgresSetupError extends Error {
   constructor(cause) {
     const remedy = process.env.DATABASE_URL
       ? 'Check DATABASE_URL.'

@@ -40,15 +40,13 @@ const environmentSchema = z.object({
   MESSAGES_FOR_NEW_STATIONS: count(2000)
 })
 
-export class SettingsError extends Error {}
-
 export function readSettings(environment) {
   const given = Object.fromEntries(Object.entries(environment).filter(([, value]) => value?.trim()))
   const missing = REQUIRED.filter((name) => !given[name])
-  if (missing.length > 0) throw new SettingsError(`Missing settings: ${missing.join(', ')}`)
+  if (missing.length > 0) throw new Error(`Missing settings: ${missing.join(', ')}`)
 
   const { data: env, error } = environmentSchema.safeParse(given)
-  if (error) throw new SettingsError(error.issues.map(({ path, message }) => `${path[0]}: ${message}`).join('; '))
+  if (error) throw new Error(error.issues.map(({ path, message }) => `${path[0]}: ${message}`).join('; '))
 
   return {
     databaseUrl: env.DATABASE_URL,

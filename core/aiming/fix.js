@@ -1,6 +1,6 @@
 import { distanceBetween } from './figures.js'
 
-export const STALE_AFTER_MS = 60_000
+const STALE_AFTER_MS = 60_000
 export const TYPED_POSITION_BACKGROUND_MS = 30 * 60_000
 
 const POOR_ACCURACY_M = 50

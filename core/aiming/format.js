@@ -13,7 +13,7 @@ export const formatBearing = (degrees) => `${bearingDigits(degrees)}°`
 
 export const formatUncertainty = (degrees) => `± ${Math.round(degrees)}°`
 
-export const distanceDigits = (metres, distanceUnit) => (metres / METRES_IN[distanceUnit]).toFixed(1)
+const distanceDigits = (metres, distanceUnit) => (metres / METRES_IN[distanceUnit]).toFixed(1)
 
 export const formatDistance = (metres, distanceUnit) => `${distanceDigits(metres, distanceUnit)} ${distanceUnit}`
 

@@ -1,4 +1,4 @@
-export const USUAL_CONDITIONS = {
+const USUAL_CONDITIONS = {
   lat: 40,
   lon: -75.5,
   accuracyM: 5,

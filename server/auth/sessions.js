@@ -6,7 +6,7 @@ const LIFETIME = `interval '180 days'`
 
 const hashOf = (token) => hash('sha256', token, 'buffer')
 
-export function tokenHashOf(request) {
+function tokenHashOf(request) {
   const token = request.headers.authorization?.match(/^Bearer (\S+)$/i)?.[1]
   if (!token) throw new ApiError('signed_out')
   return hashOf(token)

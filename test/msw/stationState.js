@@ -1,7 +1,7 @@
 import { canManageStation } from '@mastline/core'
 
 /** Takes the station's next change number, and an `updatedAt` later than any before it. */
-export function stamp(station) {
+function stamp(station) {
   station.change += 1
   station.changedAt = Math.max(Date.now(), station.changedAt + 1)
   return new Date(station.changedAt).toISOString()

@@ -1,5 +1,5 @@
 export const SMALL_PHONE = { width: 360, height: 640 }
-export const USUAL_PHONE = { width: 390, height: 844 }
+const USUAL_PHONE = { width: 390, height: 844 }
 export const TABLET = { width: 1024, height: 768 }
 
 // As on a phone set to 200%, where icons keep their size.

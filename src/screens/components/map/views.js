@@ -3,7 +3,7 @@ import { turnBetween } from '@mastline/core'
 // About 500 m, so that a single point does not open at the deepest zoom.
 const MARGIN_DEG = 0.005
 
-export const WHOLE_WORLD = { center: { lat: 30, lon: -40 }, zoom: 1 }
+const WHOLE_WORLD = { center: { lat: 30, lon: -40 }, zoom: 1 }
 
 /** The longitude of `point`, moved by whole turns to lie beside `anchor`, so that nothing is drawn the long way round. */
 export const lonBeside = (anchor, point) => anchor.lon + turnBetween(anchor.lon, point.lon)
