@@ -8,6 +8,7 @@ export const FAULTS = {
     Object.entries(LINK_FAULTS).map(([name, fault]) => [name, ({ phone }) => phone.linkFaults.push(fault)])
   ),
 
+  'dropped receipts for a sent message': ({ phone }) => !phone.losesNextReceipt && (phone.losesNextReceipt = true),
   'phones restarted mid-write': ({ phone }) => !phone.isDoomed && (phone.isDoomed = true),
   'skewed clocks': ({ phone, dice }) => (phone.clockSkewMs = dice.below(4 * DAY_MS) - 2 * DAY_MS),
   'killed servers': ({ cluster, dice }) => !cluster.isRestarting() && cluster.killServer(dice.below(2)),

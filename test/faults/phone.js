@@ -27,7 +27,7 @@ export const LINK_FAULTS = {
 /** A phone that runs the app's sync and outbox, and suffers what is asked of it. `watch` wraps each request that leaves it. */
 export function createPhone({ account, urls, dice, watch }) {
   const disk = createMemoryStorage()
-  const phone = { linkFaults: [], clockSkewMs: 0, isDoomed: false, launch }
+  const phone = { linkFaults: [], clockSkewMs: 0, isDoomed: false, losesNextReceipt: false, launch }
 
   /** Resolves with `{ stations, outbox, died }`. Once a launch has died, nothing that it awaits ever ends. */
   async function launch() {
@@ -54,7 +54,12 @@ export function createPhone({ account, urls, dice, watch }) {
       clock: { now: () => Date.now() + phone.clockSkewMs, after: (ms, callback) => clock.after(ms / SPEED, callback) },
       link(send, path, body) {
         if (isDead) return never()
-        const watched = () => watch(send, path, body)
+        async function watched() {
+          const answer = await watch(send, path, body)
+          if (path !== '/messages' || !phone.losesNextReceipt) return answer
+          phone.losesNextReceipt = false
+          return outOfReach()
+        }
         return phone.linkFaults.shift()?.(watched) ?? watched()
       }
     })
