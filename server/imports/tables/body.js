@@ -19,11 +19,13 @@ function isRemark(row, index, rows, isWide) {
   const text = firstText(row)
   if (RULE.test(row.cells.join(''))) return true
   if (TOTAL.test(text)) return !row.cells.some((cell) => isId(cell) || isEmail(cell))
-  if (filledCount(row) > 1 || isData(text)) return false
+  if (filledCount(row) > 1) return false
 
   const isSetApart = index === 0 ? rows[1]?.line > row.line + 1 : rows[index - 1].line < row.line - 1
   const isCaption = text.split(' ', 5).length === 5 || (index === 0 && rows[1]?.cells.some(isData))
-  return REMARK.test(text) || (text.startsWith('*') && (isWide || isSetApart)) || (isWide && isSetApart && isCaption)
+  const readsAsRemark =
+    REMARK.test(text) || (text.startsWith('*') && (isWide || isSetApart)) || (isWide && isSetApart && isCaption)
+  return readsAsRemark && !isData(text)
 }
 
 /** Marks the rows of a comma- or semicolon-separated file whose cells cannot be trusted to lie under their headers. */
