@@ -2,33 +2,30 @@ import { REPEATING_COLUMNS, SETUP_KINDS, SHOT_COLUMNS } from '@mastline/core'
 
 import { RECORD, valueOf } from '../records/tables.js'
 
-const ARE_SAVED = 'FILTER (WHERE NOT deleted)'
-
 // Joined as text, since PostgreSQL's JSON builders would pad and copy each part again.
 const jsonObject = (parts) =>
   `concat('{', ${Object.entries(parts)
     .map(([name, json]) => `'"${name}":', ${json}`)
     .join(", ',', ")}, '}')`
 
-const jsonArray = (array) => `coalesce(array_to_json(${array}), '[]')`
+const jsonArray = (value, where = 'NOT deleted') => `coalesce(json_agg(${value}) FILTER (WHERE ${where}), '[]')`
 
-const savedAndDeleted = (saved) => jsonObject({ saved, deleted: jsonArray('array_agg(id) FILTER (WHERE deleted)') })
+const savedAndDeleted = (saved) => jsonObject({ saved, deleted: jsonArray('id', 'deleted') })
 
 function changedSetup(kind) {
-  const record = `(SELECT row_to_json(record) FROM (SELECT ${RECORD[kind]}) AS record)::text`
+  const record = `(SELECT row_to_json(record) FROM (SELECT ${RECORD[kind]}) AS record)`
   return `(
-    SELECT ${savedAndDeleted(`concat('[', string_agg(${record}, ',') ${ARE_SAVED}, ']')`)}
+    SELECT ${savedAndDeleted(jsonArray(record))}
     FROM ${kind} WHERE station_id = $1 AND change_number > $2 HAVING count(*) > 0
   ) AS ${kind}`
 }
 
 function shotColumn(field) {
-  const forEachShot = (value) => jsonArray(`array_agg(${value}) ${ARE_SAVED}`)
-  if (!REPEATING_COLUMNS.includes(field)) return forEachShot(valueOf(field))
+  if (!REPEATING_COLUMNS.includes(field)) return jsonArray(valueOf(field))
   const distinct = `(SELECT "${field}" FROM distinct_values)`
   return jsonObject({
-    distinct: jsonArray(distinct),
-    places: forEachShot(`array_position(${distinct}, ${valueOf(field)}) - 1`)
+    distinct: `to_json(${distinct})`,
+    places: jsonArray(`array_position(${distinct}, ${valueOf(field)}) - 1`)
   })
 }
 
