@@ -40,10 +40,11 @@ export async function openStore({ device, apiUrl }) {
   const redux = createRedux(device.storage, choices)
   const queryClient = createQueryClient()
   const session = createSession({ device, apiUrl, redux, queryClient })
-  const positionTracker = createPositionTracker(device)
-  // The first fix is the longest wait of a launch, so it starts before anything is read or drawn.
-  if (redux.getState().selection[user?.id]?.stationId) positionTracker.start()
   if (user) await session.restore(user)
+
+  const positionTracker = createPositionTracker(device)
+  // The first fix is the longest wait of a launch, so it starts before anything is drawn.
+  if (redux.getState().selection[user?.id]?.stationId) positionTracker.start()
 
   const stopFollowingNetwork = device.network.watch((isOnline) => {
     redux.dispatch(connectionSlice.actions.observed(isOnline))
