@@ -10,6 +10,9 @@ export const isTyped = (position) => position.accuracyM === null
 
 export const isStale = (ageMs) => ageMs > STALE_AFTER_MS
 
+/** A typed position shows its age, and is never called stale. */
+export const isStaleFix = (position, ageMs) => !isTyped(position) && isStale(ageMs)
+
 export const isPoorAccuracy = (position) => position.accuracyM > POOR_ACCURACY_M
 
 /** How far a fresh, accurate fix lies from a typed position, or null when that gives no reason to doubt it. */

@@ -3,11 +3,10 @@ export const layersOf = (sources) =>
 
 const designOf = (sources) => JSON.stringify(sources.map(({ data, ...design }) => design))
 
-const clusterOptions = ({ radius, maxZoom, properties = {} }) => ({
+const clusterOptions = ({ radius, maxZoom }) => ({
   cluster: true,
   clusterRadius: radius,
-  clusterMaxZoom: maxZoom,
-  clusterProperties: properties
+  clusterMaxZoom: maxZoom
 })
 
 function replaceSources(map, drawn, wanted) {

@@ -20,11 +20,11 @@ function useChoice({ title, options, value, onChoose }) {
 }
 
 /** A row that shows its value, and opens the choice of `options` when pressed. */
-export function PickerRow({ icon, warning, ...choice }) {
+export function PickerRow({ icon, ...choice }) {
   const { label, open, dialog } = useChoice(choice)
   return (
     <>
-      <Row icon={icon} title={choice.title} detail={label} warning={warning} onPress={open} />
+      <Row icon={icon} title={choice.title} detail={label} onPress={open} />
       {dialog}
     </>
   )

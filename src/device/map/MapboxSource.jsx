@@ -28,7 +28,6 @@ export const MapboxSource = memo(function MapboxSource({ id, data, cluster, laye
       cluster={Boolean(cluster)}
       clusterRadius={cluster?.radius}
       clusterMaxZoomLevel={cluster?.maxZoom}
-      clusterProperties={cluster?.properties}
     >
       {layers.map((layer) => {
         const Layer = LAYERS[layer.type]

@@ -1,6 +1,6 @@
 import { useState } from 'react'
 
-import { aimReading, isStale, isTyped } from '@mastline/core'
+import { aimReading, isStaleFix } from '@mastline/core'
 
 import { useDevice } from '../../device/DeviceContext.js'
 import { usePickedRecords, usePicks, usePositionActions } from '../../store/index.js'
@@ -22,7 +22,7 @@ export function useNewShot() {
   const { bearing, distanceM } = aimReading(position, site)
   const ageMs = openedAt - fixedAt
   return {
-    truck: { position, ageMs, isStale: !isTyped(position) && isStale(ageMs) },
+    truck: { position, ageMs, isStale: isStaleFix(position, ageMs) },
     shot: {
       id,
       siteId: site.id,

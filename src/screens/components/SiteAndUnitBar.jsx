@@ -1,12 +1,12 @@
 import { useNavigation } from '@react-navigation/native'
-import { memo, useMemo } from 'react'
+import { useMemo } from 'react'
 import { useTranslation } from 'react-i18next'
 
 import { optionsByName } from './byName.js'
 import { usePickedRecords, usePicks, useStationData } from '../../store/index.js'
 import { ChoiceTile, PickerBar, PickerTile } from '../../ui/index.js'
 
-export const SiteAndUnitBar = memo(function SiteAndUnitBar() {
+export function SiteAndUnitBar() {
   const { t } = useTranslation()
   const navigation = useNavigation()
   const { units } = useStationData()
@@ -33,4 +33,4 @@ export const SiteAndUnitBar = memo(function SiteAndUnitBar() {
       )}
     </PickerBar>
   )
-})
+}

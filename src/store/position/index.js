@@ -1,6 +1,6 @@
 import { useEffect, useState, useSyncExternalStore } from 'react'
 
-import { isStale, isTyped, typedPositionDriftM } from '@mastline/core'
+import { isStaleFix, typedPositionDriftM } from '@mastline/core'
 
 import { useAppStore } from '../contexts.js'
 
@@ -12,10 +12,11 @@ const minutesSince = (position, now) => position && Math.ceil(Math.max(1, now - 
 function useRenderAsTheyAge(clock, fix, typed) {
   const [, setAges] = useState()
   useEffect(() => {
+    const agesNow = () => `${minutesSince(fix, clock.now())} ${minutesSince(typed, clock.now())}`
     let cancel
-    let shown = `${minutesSince(fix, clock.now())} ${minutesSince(typed, clock.now())}`
+    let shown = agesNow()
     const check = () => {
-      const ages = `${minutesSince(fix, clock.now())} ${minutesSince(typed, clock.now())}`
+      const ages = agesNow()
       if (ages !== shown) setAges({ ages })
       shown = ages
       cancel = clock.after(1000, check)
@@ -38,7 +39,7 @@ export function useTruckPosition() {
     position,
     problem,
     ageMs,
-    isStale: Boolean(position) && !isTyped(position) && isStale(ageMs),
+    isStale: Boolean(position) && isStaleFix(position, ageMs),
     driftM: typed && fix && typedPositionDriftM(typed, fix, now - fix.fixedAt)
   }
 }

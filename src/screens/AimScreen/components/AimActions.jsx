@@ -1,5 +1,4 @@
 import { useNavigation } from '@react-navigation/native'
-import { memo } from 'react'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
 
@@ -9,7 +8,7 @@ import { useDevice } from '../../../device/DeviceContext.js'
 import { step } from '../../../styles/index.js'
 import { Button, usePrompts } from '../../../ui/index.js'
 
-export const AimActions = memo(function AimActions({ phone, hasFigures }) {
+export function AimActions({ phone, hasFigures }) {
   const { t } = useTranslation()
   const navigation = useNavigation()
   const { dialer } = useDevice()
@@ -47,7 +46,7 @@ export const AimActions = memo(function AimActions({ phone, hasFigures }) {
       />
     </View>
   )
-})
+}
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', gap: step(1) },
